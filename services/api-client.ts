@@ -20,7 +20,6 @@ export interface Credentials {
 /** The authenticated API of one account. Calls reject with `ApiError` or `ConnectionError`. */
 export interface ApiClient {
   refreshToken(): Promise<ApiSchemas['Session']>;
-  revokeToken(): Promise<void>;
   getAccount(): Promise<ApiSchemas['User']>;
   updateAccount(
     update: ApiSchemas['AccountUpdate'],
@@ -69,7 +68,6 @@ export function createApiClient(
 
   return {
     refreshToken: () => sendRequest({method: 'POST', url: '/auth/refresh'}),
-    revokeToken: () => sendRequest({method: 'POST', url: '/auth/logout'}),
     getAccount: () => sendRequest({method: 'GET', url: '/account'}),
     updateAccount: data =>
       sendRequest({method: 'PATCH', url: '/account', data}),

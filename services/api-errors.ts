@@ -23,3 +23,10 @@ export class ConnectionError extends Error {
     this.name = 'ConnectionError';
   }
 }
+
+/** True for the failures that any request can have, which are not faults of the app. */
+export function isRequestError(
+  error: unknown,
+): error is ApiError | ConnectionError {
+  return error instanceof ApiError || error instanceof ConnectionError;
+}
