@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const syncActivitySlice = createSlice({
+  name: 'syncActivity',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,6 @@
+import type {Unsubscribe} from '../../services/subscription';
+import type {TaskContext} from '../store-types';
+
+export function startSyncTask(_context: TaskContext): Unsubscribe {
+  return () => undefined;
+}
