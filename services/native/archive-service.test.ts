@@ -1,0 +1,62 @@
+import {readFileSync, writeFileSync} from 'node:fs';
+import {subscribe, zip} from 'react-native-zip-archive';
+import {
+  listCacheFileNames,
+  readFileText,
+  writeCacheFile,
+} from '../../__tests__/native/test-files';
+import {archiveService} from './archive-service';
+
+jest.mock('react-native-zip-archive', () => ({
+  subscribe: jest.fn(() => ({remove: jest.fn()})),
+  zip: jest.fn(),
+}));
+
+// The mock archive is the content of both staged files.
+jest.mocked(zip).mockImplementation(async (directory, zipPath) => {
+  const contents = ['trips.csv', 'Documents/Policy.pdf'].map(path =>
+    readFileSync(`${directory}/${path}`, 'utf8'),
+  );
+  writeFileSync(zipPath, contents.join('|'));
+  jest.mocked(subscribe).mock.lastCall[0]({progress: 1});
+  return zipPath;
+});
+
+function createZip(onProgress = jest.fn()) {
+  return archiveService.createZip({
+    fileName: 'Sea Lark.zip',
+    entries: [
+      {path: 'trips.csv', text: 'Ærø'},
+      {
+        path: 'Documents/Policy.pdf',
+        sourceUri: writeCacheFile('source.pdf', 'policy'),
+      },
+    ],
+    onProgress,
+  });
+}
+
+it('archives text and file entries under their paths', async () => {
+  expect(readFileText(await createZip())).toBe('Ærø|policy');
+});
+
+it('removes the staged copies', async () => {
+  await createZip();
+
+  expect(listCacheFileNames().sort()).toEqual(['Sea Lark.zip', 'source.pdf']);
+});
+
+it('reports staging and compression as one range', async () => {
+  const onProgress = jest.fn();
+
+  await createZip(onProgress);
+
+  expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 1]);
+});
+
+it('leaves no file when compression fails', async () => {
+  jest.mocked(zip).mockRejectedValueOnce(new Error('write failed: ENOSPC'));
+
+  await expect(createZip()).rejects.toMatchObject({code: 'diskFull'});
+  expect(listCacheFileNames()).toEqual(['source.pdf']);
+});
