@@ -1,3 +1,4 @@
 module.exports = {
   presets: ['babel-preset-expo'],
+  plugins: ['./scripts/babel-plugin-api-url.js'],
 };
