@@ -309,7 +309,13 @@ components:
         fuelUnit: {$ref: '#/components/schemas/FuelUnit'}
         lengthUnit: {$ref: '#/components/schemas/LengthUnit'}
         currency: {$ref: '#/components/schemas/Currency'}
-        pushToken: {type: string, maxLength: 4096, nullable: true}
+        pushToken:
+          type: string
+          maxLength: 4096
+          nullable: true
+          description: Null removes the token.
+          x-go-type: nullable.Nullable[string]
+          x-go-type-skip-optional-pointer: true
 
     # Files
     FileOwnerType: {type: string, enum: [boat, service, expense, document]}
@@ -354,6 +360,9 @@ components:
       nullable: true
       additionalProperties: true
       description: The record, valid for the schema of its type, or null for a deleted record. Unknown fields are kept.
+      x-go-type: jsontext.Value
+      x-go-type-import: {path: github.com/go-json-experiment/json/jsontext}
+      x-go-type-skip-optional-pointer: true
     PulledRecord:
       type: object
       required: [type, id, boatId, revision, data]
@@ -402,6 +411,8 @@ components:
           type: array
           maxItems: 500
           items: {$ref: '#/components/schemas/PushedChange'}
+          # Each change is decoded separately, so that a malformed one does not fail its batch.
+          x-go-type: '[]jsontext.Value'
     RejectionReason:
       {
         type: string,

@@ -1,0 +1,3 @@
+package openapi
+
+//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config oapi-codegen.yaml -o openapi.gen.go ../../openapi.yaml
