@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../styles/metrics';
+import {Chip} from './Chip';
+import type {ChoiceProps} from './option';
+
+interface ChipGroupProps<Value> extends ChoiceProps<Value> {
+  background?: 'background' | 'surface';
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  background,
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          icon={option.icon}
+          background={background}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin offsets the chips' touch targets, which are taller than the chips.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginVertical: -SPACING.xs,
+  },
+});

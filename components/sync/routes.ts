@@ -1,0 +1,3 @@
+export type SyncModalRoutes = {
+  BackupStatus: undefined;
+};
