@@ -1,3 +1,4 @@
+import {roundToDigits} from './numbers';
 import type {ApiSchemas} from './records';
 
 export type FuelUnit = ApiSchemas['FuelUnit'];
@@ -18,4 +19,30 @@ export function convertToMetric(value: number, unit: Unit): number {
 
 export function convertFromMetric(metricValue: number, unit: Unit): number {
   return metricValue / METRIC_VALUE_BY_UNIT[unit];
+}
+
+/** The decimals with which a form shows and accepts a converted value. */
+export const UNIT_FRACTION_DIGITS = 2;
+
+/** Returns `storedMetricValue` while the field still shows it, so that saving never rounds an unedited value. */
+export function convertFieldToMetric(
+  value: number | null,
+  unit: Unit,
+  storedMetricValue: number | null,
+): number | null {
+  if (value === null) {
+    return null;
+  }
+  const isUnedited =
+    storedMetricValue !== null &&
+    getFieldValue(storedMetricValue, unit) === value;
+  return isUnedited ? storedMetricValue : convertToMetric(value, unit);
+}
+
+/** Returns a stored value as a form shows it in `unit`. */
+export function getFieldValue(metricValue: number, unit: Unit): number {
+  return roundToDigits(
+    convertFromMetric(metricValue, unit),
+    UNIT_FRACTION_DIGITS,
+  );
 }

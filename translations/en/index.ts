@@ -11,6 +11,7 @@ import {home} from './home';
 import {maintenance} from './maintenance';
 import {notifications} from './notifications';
 import {photos} from './photos';
+import {recovery} from './recovery';
 import {settings} from './settings';
 import {summaries} from './summaries';
 import {sync} from './sync';
@@ -32,6 +33,7 @@ export const en = {
   maintenance,
   notifications,
   photos,
+  recovery,
   settings,
   summaries,
   sync,

@@ -1,0 +1,3 @@
+export type BoatModalRoutes = {
+  BoatEdit: {boatId?: string};
+};

@@ -1,0 +1,3 @@
+export type CsvImportModalRoutes = {
+  CsvImport: {boatId?: string};
+};

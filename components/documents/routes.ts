@@ -1,0 +1,8 @@
+export type DocumentsStackRoutes = {
+  Documents: undefined;
+};
+
+export type DocumentModalRoutes = {
+  DocumentEdit: {documentId?: string; previousDocumentId?: string};
+  DocumentViewer: {documentId: string};
+};

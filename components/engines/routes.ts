@@ -1,0 +1,4 @@
+export type EngineModalRoutes = {
+  EngineEdit: {boatId: string; engineId?: string};
+  UpdateHours: {boatId: string};
+};

@@ -1,0 +1,8 @@
+export type ExpensesStackRoutes = {
+  Expenses: undefined;
+  Summaries: undefined;
+};
+
+export type ExpenseModalRoutes = {
+  ExpenseEdit: {expenseId?: string};
+};

@@ -1,0 +1,3 @@
+export type FileModalRoutes = {
+  AttachmentViewer: {attachmentId: string};
+};

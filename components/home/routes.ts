@@ -1,0 +1,6 @@
+export type HomeStackRoutes = {
+  Home: undefined;
+  BoatList: undefined;
+  BoatDetail: {boatId: string};
+  Settings: undefined;
+};

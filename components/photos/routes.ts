@@ -1,0 +1,3 @@
+export type PhotoModalRoutes = {
+  PhotoViewer: {boatId: string; photoId: string};
+};

@@ -1,0 +1,4 @@
+export type TemplateModalRoutes = {
+  ScheduleTemplates: {boatId: string};
+  CopyReminders: {boatId: string};
+};

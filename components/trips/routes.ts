@@ -1,0 +1,7 @@
+export type TripsStackRoutes = {
+  Trips: undefined;
+};
+
+export type TripModalRoutes = {
+  TripEdit: {tripId?: string};
+};
