@@ -1,11 +1,31 @@
 import type {EventSocketService} from '../../services/event-socket-service';
 import type {Unsubscribe} from '../../services/subscription';
-import {checkOnline, type FakeNetwork} from './network';
+import type {FakeConnectivity} from './connectivity';
+import type {FakeNetwork} from './network';
 
 export function createFakeEventSocket({
   server,
   connectivity,
 }: FakeNetwork): EventSocketService {
+  return applyConnectivity(connectivity, {
+    openSocket(token, handlers) {
+      try {
+        const unsubscribe = server.subscribe(token, handlers.onEvent);
+        handlers.onOpen();
+        return unsubscribe;
+      } catch {
+        handlers.onClose();
+        return () => undefined;
+      }
+    },
+  });
+}
+
+/** Makes the sockets of `service` fail while offline, and close on going offline. */
+export function applyConnectivity(
+  connectivity: FakeConnectivity,
+  service: EventSocketService,
+): EventSocketService {
   return {
     openSocket(token, handlers) {
       const subscriptions: Unsubscribe[] = [];
@@ -21,29 +41,31 @@ export function createFakeEventSocket({
 
       function closeSocket(): void {
         isClosed = true;
-        subscriptions.forEach(unsubscribe => unsubscribe());
+        subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
       }
 
       function dropConnection(): void {
-        closeSocket();
-        handlers.onClose();
+        deferHandler(() => {
+          closeSocket();
+          handlers.onClose();
+        });
       }
 
-      try {
-        checkOnline(connectivity);
+      subscriptions.push(
+        connectivity.subscribe(isOnline => {
+          if (!isOnline) {
+            dropConnection();
+          }
+        }),
+      );
+      if (connectivity.isOnline()) {
         subscriptions.push(
-          server.subscribe(token, event =>
-            deferHandler(() => handlers.onEvent(event)),
-          ),
-          connectivity.subscribe(isOnline => {
-            if (!isOnline) {
-              deferHandler(dropConnection);
-            }
+          service.openSocket(token, {
+            onOpen: () => deferHandler(() => handlers.onOpen()),
+            onEvent: event => deferHandler(() => handlers.onEvent(event)),
+            onClose: dropConnection,
           }),
         );
-        deferHandler(() => handlers.onOpen());
-      } catch {
-        deferHandler(dropConnection);
       }
       return closeSocket;
     },

@@ -6,8 +6,11 @@ import type {
 } from '../../services/file-transfer-service';
 import type {FakeFileStorage} from './file-storage';
 import {checkOnline, type FakeNetwork} from './network';
+import type {FakeServer} from './server';
 
 const PROGRESS_FRACTIONS = [0.25, 0.5, 0.75];
+
+export type FileServer = Pick<FakeServer, 'uploadFile' | 'downloadFile'>;
 
 type TransferRequest = UploadRequest | DownloadRequest;
 
@@ -22,7 +25,7 @@ export interface FakeFileTransfer extends FileTransferService {
 }
 
 export function createFakeFileTransfer(
-  {server, clock, connectivity}: FakeNetwork,
+  {server, clock, connectivity}: FakeNetwork<FileServer>,
   fileStorage: FakeFileStorage,
 ): FakeFileTransfer {
   let failure: Error | null = null;
@@ -66,10 +69,10 @@ export function createFakeFileTransfer(
   return {
     async uploadFile(token, request) {
       uploadCount += 1;
-      const {id, ownerType, ownerId, uri} = request;
+      const {id, ownerType, ownerId, mime, uri} = request;
       const bytes = fileStorage.readBytes(uri);
       await simulateTransfer(request);
-      return server.uploadFile(token, {id, ownerType, ownerId, bytes});
+      return server.uploadFile(token, {id, ownerType, ownerId, mime, bytes});
     },
     async downloadFile(token, request) {
       downloadCount += 1;

@@ -3,9 +3,9 @@ import type {ClockService} from '../../services/clock-service';
 import type {FakeConnectivity} from './connectivity';
 import type {FakeServer} from './server';
 
-/** One phone's connection to a fake server. */
-export interface FakeNetwork {
-  server: FakeServer;
+/** One phone's connection to a server. */
+export interface FakeNetwork<Server = FakeServer> {
+  server: Server;
   clock: ClockService;
   connectivity: FakeConnectivity;
 }

@@ -10,8 +10,7 @@ import {
   type UserContext,
 } from './database';
 
-export const FAKE_TOKEN_PREFIX = 'fake-token-';
-
+const TOKEN_PREFIX = 'fake-token-';
 const CODE_LIFETIME_MS = 10 * 60_000;
 const MAX_CODE_ATTEMPT_COUNT = 5;
 const RATE_LIMIT_WINDOW_MS = 60 * 60_000;
@@ -106,8 +105,12 @@ export function revokeTokens(
   }
 }
 
+export function isFakeToken(token: string): boolean {
+  return token.startsWith(TOKEN_PREFIX);
+}
+
 function issueToken(database: ServerDatabase, row: TokenRow): string {
-  const token = FAKE_TOKEN_PREFIX + generateId();
+  const token = TOKEN_PREFIX + generateId();
   database.tokens.set(token, row);
   return token;
 }

@@ -5,7 +5,7 @@ import type {FileRow, UserContext} from './database';
 
 const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
 
-export type FileUpload = Omit<FileRow, 'storageKey' | 'mime'>;
+export type FileUpload = Omit<FileRow, 'storageKey'>;
 
 /** Returns the storage key. */
 export function storeFile(
