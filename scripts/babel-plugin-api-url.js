@@ -1,3 +1,5 @@
+const SETTING_NAME = 'HULLKEEP_API_URL';
+
 /**
  * Replaces `process.env.HULLKEEP_API_URL` with its value at bundle time, and
  * fails a release bundle unless that value is an HTTPS URL.
@@ -8,7 +10,7 @@ module.exports = function createApiUrlPlugin(api) {
     name: 'api-url',
     visitor: {
       MemberExpression(path) {
-        if (path.matchesPattern('process.env.HULLKEEP_API_URL')) {
+        if (path.matchesPattern(`process.env.${SETTING_NAME}`)) {
           path.replaceWith(api.types.stringLiteral(readApiUrl(isRelease)));
         }
       },
@@ -17,12 +19,11 @@ module.exports = function createApiUrlPlugin(api) {
 };
 
 function readApiUrl(isRelease) {
-  const {HULLKEEP_API_URL = ''} = process.env;
-  const apiUrl = HULLKEEP_API_URL.trim();
+  const apiUrl = (process.env[SETTING_NAME] ?? '').trim();
   const isHttpsUrl = apiUrl.startsWith('https://') && URL.canParse(apiUrl);
   if (isRelease && !isHttpsUrl) {
     throw new Error(
-      `A release build requires an https:// URL in HULLKEEP_API_URL, got "${apiUrl}". See docs/phones.md.`,
+      `A release build requires an https:// URL in ${SETTING_NAME}, got "${apiUrl}". See docs/phones.md.`,
     );
   }
   return apiUrl.replace(/\/+$/, '');
