@@ -6,6 +6,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {ErrorBoundary} from './components/app/ErrorBoundary';
 import {SessionView} from './components/app/SessionView';
 import {AppContext, type AppContextValue} from './components/common/app-hooks';
 import {ToastHost} from './components/common/Toast';
@@ -41,7 +42,9 @@ export function App({services}: {services: AppServices}): ReactElement {
         <AppContext value={context}>
           <I18nextProvider i18n={context.i18n}>
             <StatusBar barStyle="light-content" />
-            <SessionView />
+            <ErrorBoundary crashReports={services.crashReports}>
+              <SessionView />
+            </ErrorBoundary>
             <ToastHost />
           </I18nextProvider>
         </AppContext>

@@ -32,3 +32,9 @@ export function getStorageNamespace({
 }: Pick<Account, 'email' | 'storageGeneration'>): string {
   return `${createUuidV5(`mailto:${email}`, createUuidV5.URL)}-${storageGeneration}`;
 }
+
+/** Trims and lower-cases a typed address. Returns null for an evident typo; the server checks the rest. */
+export function parseEmail(text: string): string | null {
+  const email = text.trim().toLowerCase();
+  return /^[^\s@]+@[^\s@]+\.[^\s@.]+$/.test(email) ? email : null;
+}

@@ -4,6 +4,7 @@ export const LIGHT_COLORS = {
   onBrandMuted: '#C4DFF2',
   brandOverlay: 'rgba(255, 255, 255, 0.14)',
   brandHighlight: '#8FD3FB',
+  onBrandHighlight: '#06243A',
   background: '#F2F6FA',
   surface: '#FFFFFF',
   text: '#10212F',

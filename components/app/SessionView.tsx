@@ -8,6 +8,7 @@ import {useSessionState} from '../common/app-hooks';
 import {BrandScreen} from '../common/screen/BrandScreen';
 import {RestoreGate} from '../sync/RestoreGate';
 import {StorageFailureScreen} from './StorageFailureScreen';
+import {usePushMessages} from './use-push-messages';
 
 export function SessionView(): ReactElement {
   const session = useSessionState();
@@ -25,6 +26,7 @@ export function SessionView(): ReactElement {
 
 /** After a 401, Sign-in covers the screens without unmounting them, so an open form keeps its input. */
 function AccountView({session}: {session: OpenSession}): ReactElement {
+  usePushMessages();
   return (
     <Provider store={session.accountStore.store}>
       <View aria-hidden={session.isSignInRequired} style={styles.screens}>

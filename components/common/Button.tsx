@@ -31,7 +31,7 @@ const VARIANT_COLORS: Record<
   tonal: {content: 'accent', container: 'accentContainer'},
   text: {content: 'accent'},
   destructive: {content: 'error', container: 'surface'},
-  brandPrimary: {content: 'brand', container: 'onBrand'},
+  brandPrimary: {content: 'onBrandHighlight', container: 'brandHighlight'},
   brandTonal: {content: 'onBrand', container: 'brandOverlay'},
   brandText: {content: 'onBrand'},
 };
