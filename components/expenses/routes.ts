@@ -1,6 +1,9 @@
+import type {Period} from '../../models/expenses/periods';
+
 export type ExpensesStackRoutes = {
   Expenses: undefined;
-  Summaries: undefined;
+  /** `period` defaults to this month. */
+  Summaries: {period?: Period} | undefined;
 };
 
 export type ExpenseModalRoutes = {

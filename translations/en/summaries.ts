@@ -1,1 +1,6 @@
-export const summaries = {};
+export const summaries = {
+  title: 'Summaries',
+  openHint: 'Opens Summaries',
+  spentIn: 'Spent in {{month}}',
+  plusAmounts: 'plus {{amounts}}',
+};
