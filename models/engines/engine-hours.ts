@@ -1,3 +1,4 @@
+import {compareStrings} from '../collections';
 import {getIsoDate, type IsoDate} from '../dates';
 import {roundToDigits} from '../numbers';
 import type {Engine, EngineHoursReading, ServiceRecord, Trip} from '../records';
@@ -128,5 +129,14 @@ export function findPreviousReading(
         reading.date < date ||
         (reading.date === date && reading.hours <= ownHours),
     ),
+  );
+}
+
+export function sortReadingsNewestFirst(
+  readings: readonly DatedReading[],
+): DatedReading[] {
+  return [...readings].sort(
+    (first, second) =>
+      compareStrings(second.date, first.date) || second.hours - first.hours,
   );
 }

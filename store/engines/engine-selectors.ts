@@ -10,6 +10,7 @@ import {
   getManualReading,
   listServiceReadings,
   listTripReadings,
+  sortReadingsNewestFirst,
   type CurrentHours,
   type DatedReading,
 } from '../../models/engines/engine-hours';
@@ -79,6 +80,11 @@ export function selectEngineReadings(
 ): readonly DatedReading[] {
   return selectReadingsByEngineId(state).get(engineId) ?? NO_ITEMS;
 }
+
+export const selectReadingsNewestFirst = createSelector(
+  [selectEngineReadings],
+  sortReadingsNewestFirst,
+);
 
 /** Has an entry for every engine that exists. */
 export const selectCurrentHoursByEngineId = createSelector(

@@ -1,0 +1,64 @@
+import type {Engine} from '../records';
+import {roundHours, type DatedReading} from './engine-hours';
+import {convertToLifetimeHours, convertToMeterHours} from './hour-meter';
+import type {MeterReplacementFields} from './reading-forms';
+
+/** Readings of the replacement's own date can come from either meter, and are never converted. */
+export interface MeterChange {
+  engine: Engine;
+  /** Readings whose lifetime hours change, because their meter value stays. */
+  convertedReadings: DatedReading[];
+}
+
+function convertReading(
+  reading: DatedReading,
+  previousEngine: Engine,
+  nextEngine: Engine,
+): DatedReading {
+  const meterHours = convertToMeterHours(
+    reading.hours,
+    previousEngine,
+    reading.date,
+  );
+  return {
+    ...reading,
+    hours: convertToLifetimeHours(meterHours, nextEngine, reading.date),
+  };
+}
+
+/** A replacement can be recorded late. Later readings below the old meter's last value came from the new meter. */
+export function addMeterReplacement(
+  engine: Engine,
+  readings: readonly DatedReading[],
+  {date, oldMeterHours, newMeterHours}: MeterReplacementFields,
+): MeterChange {
+  const lifetimeHours = convertToLifetimeHours(oldMeterHours, engine, date);
+  const offsetHours = roundHours(lifetimeHours - newMeterHours);
+  const nextEngine = {
+    ...engine,
+    meterReplacements: [...engine.meterReplacements, {date, offsetHours}],
+  };
+  return {
+    engine: nextEngine,
+    convertedReadings: readings
+      .filter(reading => reading.date > date && reading.hours < lifetimeHours)
+      .map(reading => convertReading(reading, engine, nextEngine)),
+  };
+}
+
+export function removeLatestMeterReplacement(
+  engine: Engine,
+  readings: readonly DatedReading[],
+): MeterChange {
+  const replacement = engine.meterReplacements.at(-1);
+  const nextEngine = {
+    ...engine,
+    meterReplacements: engine.meterReplacements.slice(0, -1),
+  };
+  return {
+    engine: nextEngine,
+    convertedReadings: readings
+      .filter(reading => replacement && reading.date > replacement.date)
+      .map(reading => convertReading(reading, engine, nextEngine)),
+  };
+}
