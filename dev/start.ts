@@ -1,12 +1,13 @@
 import {existsSync} from 'node:fs';
 import concurrently from 'concurrently';
-import {readAddresses} from './tooling/addresses';
+import {LOOPBACK_HOST} from './tooling/addresses';
 
 if (existsSync('.env')) {
   process.loadEnvFile('.env');
 }
 
-const {apiAddress, deviceHost, metroPort} = readAddresses();
+// With DEV_HOST, Metro listens on every interface, as the API does.
+const metroHost = process.env.DEV_HOST ? '0.0.0.0' : LOOPBACK_HOST;
 
 // A command that exits leaves the others running: the sample accounts need no API.
 const {result} = concurrently(
@@ -14,11 +15,10 @@ const {result} = concurrently(
     {
       name: 'api',
       command: 'go -C server run ./dev',
-      env: {HTTP_ADDRESS: apiAddress},
     },
     {
       name: 'metro',
-      command: `react-native start --no-interactive --host ${deviceHost} --port ${metroPort}`,
+      command: `react-native start --no-interactive --host ${metroHost}`,
     },
     {
       name: 'preview',

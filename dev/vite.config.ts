@@ -1,7 +1,7 @@
 import type {ClientRequest} from 'node:http';
 import {defineConfig, type ProxyOptions} from 'vite';
 import {API_PATH, MAILBOX_PATH} from './preview/routes';
-import {buildHttpUrl, LOOPBACK_HOST, readAddresses} from './tooling/addresses';
+import {buildHttpUrl, LOOPBACK_HOST} from './tooling/addresses';
 import {createPrintPlugin} from './tooling/print-plugin';
 
 // Libraries keep their browser code in `.web.*` files. The app has none.
@@ -18,7 +18,10 @@ const extensions = [
 // React Native libraries publish JSX in `.js` files.
 const moduleTypes = {'.js': 'jsx'} as const;
 
-const {apiAddress, mailboxAddress, previewPort} = readAddresses();
+const {env} = process;
+const apiAddress = env.HTTP_ADDRESS || `${LOOPBACK_HOST}:8080`;
+const mailboxAddress = env.DEV_MAILBOX_ADDRESS || `${LOOPBACK_HOST}:8025`;
+const previewPort = Number(env.PREVIEW_PORT || 5173);
 
 function createProxy(pathPrefix: string, address: string): ProxyOptions {
   return {
