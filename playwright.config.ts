@@ -9,6 +9,8 @@ const env = {
   PREVIEW_PORT: String(basePort),
   HTTP_ADDRESS: `${LOOPBACK_HOST}:${basePort + 1}`,
   DEV_MAILBOX_ADDRESS: `${LOOPBACK_HOST}:${basePort + 2}`,
+  // Every test signs in from the same IP address.
+  LOGIN_REQUEST_LIMIT_PER_IP: '10000',
 };
 
 export default defineConfig({

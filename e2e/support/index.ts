@@ -1,4 +1,4 @@
 export {captureScreen} from './capture-screen';
 export {testDisplayVariants} from './display-variants';
 export {openPreview, pickDate, setOnline} from './preview';
-export {generateEmail, signIn} from './sign-in';
+export {createServerSession, generateEmail, signIn} from './sign-in';

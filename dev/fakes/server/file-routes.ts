@@ -1,6 +1,5 @@
 import {ApiError} from '../../../services/api-errors';
 import {sniffMimeType} from '../file-content';
-import {generateId} from '../generate-id';
 import type {FileRow, UserContext} from './database';
 
 const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
@@ -23,7 +22,7 @@ export function storeFile(
   if (!mime) {
     throw new ApiError(415, 'unsupported_media_type');
   }
-  const file = files.get(id) ?? {...upload, mime, storageKey: generateId()};
+  const file = files.get(id) ?? {...upload, mime, storageKey: `key-${id}`};
   files.set(id, file);
   return file.storageKey;
 }

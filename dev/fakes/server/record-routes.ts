@@ -63,6 +63,18 @@ export function pushRecords(
   function applyChange(change: PushedChange): ApiSchemas['PushResult'] {
     const {id, boatId, baseRevision, data} = change;
     const stored = records.get(id);
+    const isRepeatedId = changes.find(other => other.id === id) !== change;
+    if (isRepeatedId) {
+      return {
+        id,
+        status: 'rejected',
+        reason: 'invalid_record',
+        revision: stored?.revision ?? 0,
+      };
+    }
+    if (data === null && stored?.data === null) {
+      return {id, status: 'applied', revision: stored.revision};
+    }
     if (data === null) {
       return {id, status: 'applied', revision: deleteRecord(change)};
     }
