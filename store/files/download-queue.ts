@@ -1,0 +1,76 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {getLocalFilePath} from '../../models/local-file';
+import {addLocalFile} from '../../models/record-changes';
+import type {Unsubscribe} from '../../services/subscription';
+import {selectMissingPages} from '../documents/document-selectors';
+import {commitChanges} from '../records/commit-changes';
+import type {AppThunk, RootState, TaskContext} from '../store-types';
+import {selectFileRecord, selectLocalFile} from './file-selectors';
+import {localFilesRemoved} from './local-files-reducer';
+import {startTransferQueue, type TransferOptions} from './transfer-queue';
+import {backoffsReset, selectRequestedFileIds} from './transfers-slice';
+
+const selectDownloadablePageIds = createSelector(
+  [selectMissingPages],
+  (pages): string[] =>
+    pages.filter(page => page.storageKey).map(page => page.id),
+);
+
+function selectDownloadableRequestedIds(state: RootState): string[] {
+  return selectRequestedFileIds(state).filter(
+    fileId =>
+      !selectLocalFile(state, fileId) &&
+      selectFileRecord(state, fileId)?.storageKey,
+  );
+}
+
+/** Keeps every document on the device, viewed or not. */
+export function startDocumentDownloads(context: TaskContext): Unsubscribe {
+  return startTransferQueue(context, {
+    selectFileIds: selectDownloadablePageIds,
+    transferFile: downloadFile,
+  });
+}
+
+/** A queue of its own, so that a file on screen never waits for the documents. */
+export function startRequestedDownloads(context: TaskContext): Unsubscribe {
+  return startTransferQueue(context, {
+    selectFileIds: selectDownloadableRequestedIds,
+    transferFile: downloadFile,
+  });
+}
+
+/** Does nothing for a file that is on the device or is not uploaded yet. */
+export function downloadFile(
+  fileId: string,
+  options: TransferOptions,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {api, services, storageNamespace}) => {
+    const file = selectFileRecord(getState(), fileId);
+    if (!file?.storageKey || selectLocalFile(getState(), fileId)) {
+      return;
+    }
+    const temporaryUri = await api.downloadFile({
+      ...options,
+      storageKey: file.storageKey,
+      expectedSizeBytes: file.sizeBytes,
+    });
+    const relativePath = getLocalFilePath(storageNamespace, file);
+    await services.fileStorage.storeFile(temporaryUri, relativePath);
+    await dispatch(
+      commitChanges([
+        addLocalFile({id: fileId, relativePath, uploadState: 'done'}),
+      ]),
+    );
+  };
+}
+
+/** Retries a failed download, or replaces an unreadable copy. A file that is not uploaded is kept. */
+export function repeatDownload(fileId: string): AppThunk {
+  return (dispatch, getState) => {
+    if (selectLocalFile(getState(), fileId)?.uploadState === 'done') {
+      dispatch(localFilesRemoved([fileId]));
+    }
+    dispatch(backoffsReset([fileId]));
+  };
+}

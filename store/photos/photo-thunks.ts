@@ -1,0 +1,45 @@
+import type {DraftFile} from '../../models/files/file-record';
+import {buildPhotoChanges, MAX_PHOTO_COUNT} from '../../models/photos/photos';
+import {upsertRecord} from '../../models/record-changes';
+import type {Photo} from '../../models/records';
+import {releaseDraftFile} from '../files/file-cleanup';
+import {commitChanges} from '../records/commit-changes';
+import {selectRecord} from '../records/record-selectors';
+import type {AppThunk} from '../store-types';
+import {selectBoatPhotos} from './photo-selectors';
+
+/** Resolves with false, and removes the file, when the boat has reached its photo limit or is deleted. */
+export function addPhoto(
+  boatId: string,
+  file: DraftFile,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, {services}) => {
+    const boat = selectRecord(getState(), 'boat', boatId);
+    const photos = selectBoatPhotos(getState(), boatId);
+    try {
+      if (!boat || photos.length >= MAX_PHOTO_COUNT) {
+        return false;
+      }
+      const now = services.clock.getNow();
+      await dispatch(
+        commitChanges(buildPhotoChanges(boatId, file, photos, now)),
+      );
+      return true;
+    } finally {
+      await dispatch(releaseDraftFile(file.id));
+    }
+  };
+}
+
+export function setCoverPhoto(photo: Photo): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const boat = selectRecord(getState(), 'boat', photo.boatId);
+    if (boat) {
+      await dispatch(
+        commitChanges([
+          upsertRecord('boat', {...boat, coverPhotoId: photo.id}),
+        ]),
+      );
+    }
+  };
+}
