@@ -1,3 +1,4 @@
 export type FileModalRoutes = {
-  AttachmentViewer: {attachmentId: string};
+  /** `attachmentId` can also name a draft of an open form. */
+  AttachmentViewer: {attachmentId: string; title?: string};
 };
