@@ -7,6 +7,7 @@ import {openAccountStore} from '../store/account-store';
 import {createAppEnvironment} from '../store/app-environment';
 import {commitChanges} from '../store/records/commit-changes';
 import {SessionStorage} from '../store/session/session-storage';
+import {restoreFinished} from '../store/sync/sync-slice';
 
 interface AccountSeed {
   session: ApiSchemas['Session'];
@@ -33,6 +34,7 @@ export async function seedAccount(
     isAuthorized: false,
     backgroundTasks: [],
   });
+  accountStore.store.dispatch(restoreFinished());
   await accountStore.store.dispatch(commitChanges(changes));
   await accountStore.close();
 }

@@ -25,7 +25,10 @@ export interface ApiClient {
     update: ApiSchemas['AccountUpdate'],
   ): Promise<ApiSchemas['User']>;
   deleteAccount(): Promise<void>;
-  pullRecords(sinceRevision: number): Promise<ApiSchemas['RecordPage']>;
+  pullRecords(
+    sinceRevision: number,
+    limit: number,
+  ): Promise<ApiSchemas['RecordPage']>;
   pushRecords(
     request: ApiSchemas['PushRequest'],
   ): Promise<ApiSchemas['PushResponse']>;
@@ -72,11 +75,11 @@ export function createApiClient(
     updateAccount: data =>
       sendRequest({method: 'PATCH', url: '/account', data}),
     deleteAccount: () => sendRequest({method: 'DELETE', url: '/account'}),
-    pullRecords: sinceRevision =>
+    pullRecords: (sinceRevision, limit) =>
       sendRequest({
         method: 'GET',
         url: '/records',
-        params: {sinceRevision},
+        params: {sinceRevision, limit},
         timeout: RECORD_TRANSFER_TIMEOUT_MS,
       }),
     pushRecords: data =>

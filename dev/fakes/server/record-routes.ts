@@ -84,11 +84,17 @@ export function pushRecords(
     if (reason) {
       return {id, status: 'rejected', reason, revision: stored?.revision ?? 0};
     }
-    if (stored?.data === null || records.get(boatId)?.data === null) {
-      return {id, status: 'conflict', revision: deleteRecord(change)};
-    }
-    if (stored && stored.revision !== baseRevision) {
+    const isCurrent = stored?.revision === baseRevision;
+    if (stored?.data && !isCurrent) {
       return {id, status: 'conflict', revision: stored.revision};
+    }
+    const isRevival = isCurrent && stored.boatId !== boatId;
+    if (
+      (stored?.data === null && !isRevival) ||
+      records.get(boatId)?.data === null
+    ) {
+      const tombstone = stored?.data === null ? stored : change;
+      return {id, status: 'conflict', revision: deleteRecord(tombstone)};
     }
     return {id, status: 'applied', revision: writeRecord(change)};
   }

@@ -1,0 +1,78 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {IsoDateTime} from '../../models/dates';
+import type {LocalFile} from '../../models/local-file';
+import type {BackupState, RefusedItem} from '../../models/sync/backup-status';
+import {createTableQuery} from '../bucket-table';
+import type {RootState} from '../store-types';
+import {listPendingRecords, listRejectedRecords} from './pending-records';
+import {selectIsRestored} from './sync-slice';
+
+const listWaitingFiles = createTableQuery((files: LocalFile[]) =>
+  files.filter(file => file.uploadState !== 'done'),
+);
+
+/** Counts the records and settings that a sync would send. */
+export function selectWaitingChangeCount({
+  records,
+  settings,
+}: RootState): number {
+  return (
+    listPendingRecords(records).length -
+    listRejectedRecords(records).length +
+    settings.pendingFields.length
+  );
+}
+
+export function selectWaitingFileCount(state: RootState): number {
+  return listWaitingFiles(state.localFiles).length;
+}
+
+export const selectRefusedItems = createSelector(
+  [(state: RootState) => state.records],
+  (records): RefusedItem[] =>
+    listRejectedRecords(records).flatMap(({type, entry}) =>
+      entry.rejectionReason
+        ? ({
+            type,
+            record: entry.data,
+            reason: entry.rejectionReason,
+          } as RefusedItem)
+        : [],
+    ),
+);
+
+/** True while this device holds a change or a file that the server lacks. */
+export function selectHasUnsyncedData(state: RootState): boolean {
+  return (
+    selectWaitingChangeCount(state) > 0 ||
+    selectWaitingFileCount(state) > 0 ||
+    selectRefusedItems(state).length > 0
+  );
+}
+
+export function selectLastSyncAt(state: RootState): IsoDateTime | null {
+  return state.syncActivity.lastSuccessAt ?? state.sync.lastTransferAt;
+}
+
+export function selectBackupState(state: RootState): BackupState {
+  const {device, syncActivity} = state;
+  if (!device.isAuthorized) {
+    return 'signedOut';
+  }
+  if (!device.isOnline) {
+    return 'offline';
+  }
+  if (device.hasUnstoredChanges) {
+    return 'storageFailed';
+  }
+  if (syncActivity.failureCount > 0) {
+    return 'unreachable';
+  }
+  if (!selectIsRestored(state)) {
+    return 'restoring';
+  }
+  if (selectRefusedItems(state).length > 0) {
+    return 'refused';
+  }
+  return selectHasUnsyncedData(state) ? 'waiting' : 'backedUp';
+}
