@@ -48,7 +48,8 @@ export class StorageEngine implements Storage {
   setItem(_key: string, state: StoredState): Promise<void> {
     // redux-persist mutates and reuses this object.
     this.latestState = {...state};
-    return this.writeLatestState();
+    // The observer gets the failure. redux-persist would only log it.
+    return this.writeLatestState().catch(() => undefined);
   }
 
   removeItem(): Promise<void> {
