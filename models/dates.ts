@@ -8,6 +8,7 @@ export type IsoMonth = string;
 export type IsoDateTime = string;
 
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+const MS_PER_DAY = 86_400_000;
 
 export function toIsoDate(date: Date): IsoDate {
   return moment(date).format(ISO_DATE_FORMAT);
@@ -43,8 +44,11 @@ export function getIsoYear(date: IsoMonth | IsoDate | IsoDateTime): string {
   return date.slice(0, 4);
 }
 
+// This and countDaysBetween run in loops over records, where moment is too
+// slow. Date-only text parses as UTC, so no time zone takes part.
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return moment(date).add(dayCount, 'days').format(ISO_DATE_FORMAT);
+  const timeMs = Date.parse(date) + dayCount * MS_PER_DAY;
+  return getIsoDate(new Date(timeMs).toISOString());
 }
 
 /** Clamps to the end of a shorter month. */
@@ -54,7 +58,7 @@ export function addMonths(date: IsoDate, monthCount: number): IsoDate {
 
 /** Negative when `endDate` is earlier. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return moment.utc(endDate).diff(moment.utc(startDate), 'days');
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
 /** Counts whole months. Negative when `endDate` is earlier. */
