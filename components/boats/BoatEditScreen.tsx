@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
   createBoat,
   createBoatFormSchema,
@@ -12,6 +13,7 @@ import {toIsoDateTime} from '../../models/dates';
 import {upsertRecord} from '../../models/record-changes';
 import {commitChanges} from '../../store/records/commit-changes';
 import {selectAccountSettings} from '../../store/settings/settings-slice';
+import {CARD_PADDING, SPACING} from '../../styles/metrics';
 import {
   useAppDispatch,
   useAppSelector,
@@ -24,7 +26,9 @@ import {FormScreen} from '../common/form/FormScreen';
 import {NumberField, TextField} from '../common/form/TextField';
 import {useRecordEditor} from '../common/form/use-record-editor';
 import {useSchemaContext} from '../common/form/use-schema-context';
+import {GroupHeading} from '../common/Headings';
 import type {ModalScreenProps} from '../routes';
+import {BoatThumbnail} from './BoatThumbnail';
 
 export function BoatEditScreen({
   navigation,
@@ -72,20 +76,31 @@ export function BoatEditScreen({
       onSave={saveBoat}
       onSaved={isNew ? openBoatDetail : undefined}>
       <Card>
-        <TextField
-          control={control}
-          name="name"
-          label={t('boats.fields.name')}
-          autoCapitalize="words"
-          autoCorrect={false}
-          autoFocus={isNew}
-          nextField="make"
-        />
+        <View style={styles.identity}>
+          <BoatThumbnail boat={boat} />
+          <View style={styles.nameField}>
+            <TextField
+              control={control}
+              name="name"
+              label={t('boats.fields.name')}
+              placeholder={t('boats.form.examples.name')}
+              hint={isNew ? t('boats.form.nameHint') : null}
+              autoCapitalize="words"
+              autoCorrect={false}
+              autoFocus={isNew}
+              nextField="make"
+            />
+          </View>
+        </View>
+      </Card>
+      <GroupHeading>{t('boats.form.buildGroup')}</GroupHeading>
+      <Card>
         <Columns>
           <TextField
             control={control}
             name="make"
             label={t('boats.fields.make')}
+            placeholder={t('boats.form.examples.make')}
             autoCapitalize="words"
             autoCorrect={false}
             nextField="model"
@@ -94,6 +109,7 @@ export function BoatEditScreen({
             control={control}
             name="model"
             label={t('boats.fields.model')}
+            placeholder={t('boats.form.examples.model')}
             autoCapitalize="words"
             autoCorrect={false}
             nextField="year"
@@ -104,6 +120,7 @@ export function BoatEditScreen({
             control={control}
             name="year"
             label={t('boats.fields.year')}
+            placeholder={t('boats.form.examples.year')}
             inputMode="numeric"
             nextField="lengthM"
           />
@@ -113,15 +130,18 @@ export function BoatEditScreen({
             label={t('boats.fields.lengthIn', {
               unit: t(`common.units.${lengthUnit}`),
             })}
+            placeholder={t(`boats.form.examples.length.${lengthUnit}`)}
             nextField="registrationNo"
           />
         </Columns>
       </Card>
+      <GroupHeading>{t('boats.form.papersGroup')}</GroupHeading>
       <Card>
         <TextField
           control={control}
           name="registrationNo"
           label={t('boats.fields.registrationNo')}
+          placeholder={t('boats.form.examples.registrationNo')}
           autoCapitalize="characters"
           autoCorrect={false}
           nextField="hullId"
@@ -130,6 +150,7 @@ export function BoatEditScreen({
           control={control}
           name="hullId"
           label={t('boats.fields.hullId')}
+          placeholder={t('boats.form.examples.hullId')}
           autoCapitalize="characters"
           autoCorrect={false}
           nextField="homePort"
@@ -138,9 +159,21 @@ export function BoatEditScreen({
           control={control}
           name="homePort"
           label={t('boats.fields.homePort')}
+          placeholder={t('boats.form.examples.homePort')}
           autoCapitalize="words"
         />
       </Card>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 100,
+    paddingLeft: CARD_PADDING,
+    paddingVertical: SPACING.xs,
+  },
+  nameField: {flex: 1},
+});

@@ -1,65 +1,85 @@
-import {useNavigation} from '@react-navigation/native';
-import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import Plus from 'lucide-react-native/icons/plus';
-import Sailboat from 'lucide-react-native/icons/sailboat';
-import {
-  memo,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Boat} from '../../models/records';
-import {createSearchFilter} from '../../models/search';
-import {selectBoats} from '../../store/records/boat-selection';
+import {
+  ATTENTION_KINDS,
+  filterBoatSummaries,
+  isBoatArchived,
+  sumAttentionCounts,
+  type BoatSummary,
+} from '../../models/boats/fleet';
+import {sumByCurrency} from '../../models/money';
+import {selectBoatSummaries} from '../../store/boats/fleet-selectors';
+import {selectDefaultCurrency} from '../../store/settings/settings-slice';
 import {useAppSelector, useFormatters} from '../common/app-hooks';
 import {NoSearchResults} from '../common/EmptyState';
-import {joinDetails} from '../common/join-details';
-import {ListTotals} from '../common/list/ListTotals';
+import {ListTotals, type Total} from '../common/list/ListTotals';
 import {RecordList} from '../common/list/RecordList';
-import {Row} from '../common/Row';
+import {NoBoatState} from '../common/NoBoatState';
 import {Screen} from '../common/screen/Screen';
 import {BackButton, HeaderButton} from '../common/screen/ScreenHeader';
 import {SearchField} from '../common/SearchField';
-import {IconTile} from '../common/Tiles';
 import type {HomeStackRoutes} from '../home/routes';
 import type {StackScreenProps} from '../routes';
+import {formatAmounts} from './boat-text';
+import {BoatCard} from './BoatCard';
 
-const filterBoats = createSearchFilter((boat: Boat) => [
-  boat.name,
-  boat.make,
-  boat.model,
-  boat.homePort,
-  boat.registrationNo,
-]);
-
-const BoatRow = memo(function ({boat}: {boat: Boat}): ReactElement {
-  const navigation =
-    useNavigation<NativeStackNavigationProp<HomeStackRoutes>>();
-  return (
-    <Row
-      leading={<IconTile icon={Sailboat} />}
-      title={boat.name}
-      subtitle={joinDetails(boat.make, boat.model)}
-      hasChevron
-      onPress={() => navigation.navigate('BoatDetail', {boatId: boat.id})}
-    />
+function FleetTotals({
+  summaries,
+}: {
+  summaries: readonly BoatSummary[];
+}): ReactElement {
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const currency = useAppSelector(selectDefaultCurrency);
+  const spend = sumByCurrency(
+    summaries.flatMap(({yearSpend}) => yearSpend),
+    currency,
   );
-});
+  const totals: Total[] = [
+    {
+      figure: formatters.formatNumber(summaries.length),
+      label: t('boats.fleet.totals.boats', {count: summaries.length}),
+    },
+  ];
+  for (const kind of ATTENTION_KINDS) {
+    const count = sumAttentionCounts(summaries, kind);
+    if (count > 0) {
+      totals.push({
+        figure: formatters.formatNumber(count),
+        label: t(`boats.fleet.totals.${kind}`, {count}),
+      });
+    }
+  }
+  return (
+    <>
+      <ListTotals totals={totals} />
+      {spend.length > 0 && (
+        <ListTotals
+          totals={[
+            {
+              figure: formatAmounts(spend, formatters),
+              label: t('boats.fleet.totals.yearSpend'),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
 
 export function BoatListScreen({
   navigation,
 }: StackScreenProps<HomeStackRoutes, 'BoatList'>): ReactElement {
   const {t} = useTranslation();
-  const {formatNumber} = useFormatters();
-  const boats = useAppSelector(selectBoats);
+  const summaries = useAppSelector(selectBoatSummaries);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const matchingBoats = useMemo(
-    () => filterBoats(boats, deferredQuery),
-    [boats, deferredQuery],
+  const matchingSummaries = useMemo(
+    () => filterBoatSummaries(summaries, deferredQuery),
+    [summaries, deferredQuery],
   );
+  const hasBoats = summaries.length > 0;
 
   return (
     <Screen
@@ -73,27 +93,30 @@ export function BoatListScreen({
         />
       }>
       <RecordList
-        items={matchingBoats}
-        getItemId={boat => boat.id}
-        renderRow={boat => <BoatRow boat={boat} />}
+        items={matchingSummaries}
+        getItemId={({boat}) => boat.id}
+        renderRow={summary => <BoatCard {...summary} />}
+        getGroupKey={({boat}) => (isBoatArchived(boat) ? 'archived' : boat.id)}
+        getGroupTitle={({boat}) =>
+          isBoatArchived(boat) ? t('boats.archive.group') : null
+        }
         header={
-          <SearchField
-            label={t('common.boatSwitcher.search')}
-            query={query}
-            onChange={setQuery}
-          />
+          hasBoats && (
+            <SearchField
+              label={t('common.boatSwitcher.search')}
+              query={query}
+              onChange={setQuery}
+            />
+          )
         }
-        footer={
-          <ListTotals
-            totals={[
-              {
-                figure: formatNumber(matchingBoats.length),
-                label: t('boats.total', {count: matchingBoats.length}),
-              },
-            ]}
-          />
+        footer={<FleetTotals summaries={matchingSummaries} />}
+        emptyState={
+          hasBoats ? (
+            <NoSearchResults query={query} />
+          ) : (
+            <NoBoatState message={t('boats.fleet.empty')} />
+          )
         }
-        emptyState={<NoSearchResults query={query} />}
       />
     </Screen>
   );

@@ -1,0 +1,60 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Boat} from '../../models/records';
+import {selectAccountSettings} from '../../store/settings/settings-slice';
+import {CARD_PADDING, SPACING} from '../../styles/metrics';
+import {useAppSelector, useFormatters} from '../common/app-hooks';
+import {AppText} from '../common/AppText';
+import {Card} from '../common/Card';
+import {Columns} from '../common/Columns';
+import {LabeledValue} from '../common/LabeledValue';
+import {BoatCover} from '../photos/BoatCover';
+import {formatBoatModel, formatLength} from './boat-text';
+
+export function BoatProfileCard({boat}: {boat: Boat}): ReactElement {
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const {lengthUnit} = useAppSelector(selectAccountSettings);
+  const modelText = formatBoatModel(boat);
+  const lengthText =
+    boat.lengthM === null
+      ? null
+      : formatLength(boat.lengthM, lengthUnit, t, formatters);
+  return (
+    <Card>
+      <View>
+        <View style={styles.cover}>
+          <BoatCover boat={boat} />
+        </View>
+        <View style={styles.identity}>
+          <AppText variant="headline">{boat.name}</AppText>
+          {modelText !== '' && (
+            <AppText variant="caption" color="textMuted">
+              {modelText}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <Columns>
+        <LabeledValue
+          label={t('boats.fields.registrationNo')}
+          value={boat.registrationNo}
+        />
+        <LabeledValue
+          label={t('boats.fields.homePort')}
+          value={boat.homePort}
+        />
+      </Columns>
+      <Columns>
+        <LabeledValue label={t('boats.fields.length')} value={lengthText} />
+        <LabeledValue label={t('boats.fields.hullId')} value={boat.hullId} />
+      </Columns>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {aspectRatio: 2},
+  identity: {paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.md},
+});
