@@ -1,30 +1,38 @@
-import {useNavigation} from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Logo} from '../../assets/Logo';
+import {selectActiveBoats} from '../../store/records/boat-selection';
+import {useAppSelector} from '../common/app-hooks';
 import {BoatSwitcher} from '../common/BoatSwitcher';
-import {NoBoatState} from '../common/NoBoatState';
 import {Screen} from '../common/screen/Screen';
 import {HeaderButton} from '../common/screen/ScreenHeader';
+import type {StackScreenProps} from '../routes';
+import {Dashboard} from './Dashboard';
+import {EmptyHome} from './EmptyHome';
+import type {HomeStackRoutes} from './routes';
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({
+  navigation,
+}: StackScreenProps<HomeStackRoutes, 'Home'>): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const hasActiveBoat = useAppSelector(
+    state => selectActiveBoats(state).length > 0,
+  );
+  const settingsButton = (
+    <HeaderButton
+      icon={Settings}
+      label={t('settings.title')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
   return (
     <Screen
-      title={t('common.tabs.home')}
-      headerBottom={<BoatSwitcher />}
-      headerRight={
-        <HeaderButton
-          label={t('settings.title')}
-          onPress={() =>
-            navigation.navigate('Tabs', {
-              screen: 'HomeTab',
-              params: {screen: 'Settings'},
-            })
-          }
-        />
-      }>
-      <NoBoatState message={t('common.tabs.home')} />
+      title={t('common.appName')}
+      titleIcon={<Logo size={20} />}
+      headerRight={settingsButton}
+      headerBottom={<BoatSwitcher />}>
+      {hasActiveBoat ? <Dashboard /> : <EmptyHome />}
     </Screen>
   );
 }

@@ -4,6 +4,8 @@ import {roundToDigits} from '../numbers';
 import type {Engine, EngineHoursReading, ServiceRecord, Trip} from '../records';
 
 export const HOURS_FRACTION_DIGITS = 1;
+/** Home flags an older reading when a reminder depends on it. */
+export const MAX_READING_AGE_DAYS = 30;
 
 /** An engine's lifetime hours on a date, with the record that holds them. */
 export interface DatedReading {

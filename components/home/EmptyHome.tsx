@@ -1,0 +1,92 @@
+import {useNavigation} from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {BoatIllustration} from '../../assets/BoatIllustration';
+import {selectBoats} from '../../store/records/boat-selection';
+import {SPACING} from '../../styles/metrics';
+import {useAppSelector} from '../common/app-hooks';
+import {AppText} from '../common/AppText';
+import {Button} from '../common/Button';
+import {EmptyState} from '../common/EmptyState';
+import {HomeLayout} from './HomeLayout';
+import type {HomeNavigation} from './routes';
+import {ShortcutGrid} from './ShortcutGrid';
+
+/** Home for an account that has no boat, or only archived ones. */
+export function EmptyHome(): ReactElement {
+  const boatCount = useAppSelector(state => selectBoats(state).length);
+  return (
+    <HomeLayout>
+      {boatCount === 0 ? (
+        <Welcome />
+      ) : (
+        <AllBoatsArchived boatCount={boatCount} />
+      )}
+    </HomeLayout>
+  );
+}
+
+function Welcome(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.welcome}>
+      <View style={styles.illustration}>
+        <BoatIllustration />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="headline" role="heading" isCentered>
+          {t('home.welcome.title')}
+        </AppText>
+        <AppText color="textMuted" isCentered>
+          {t('home.welcome.message')}
+        </AppText>
+      </View>
+      <Button
+        label={t('common.noBoat.action')}
+        onPress={() => navigation.navigate('BoatEdit', {})}
+      />
+    </View>
+  );
+}
+
+function AllBoatsArchived({boatCount}: {boatCount: number}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation<HomeNavigation>();
+  return (
+    <>
+      <EmptyState
+        icon={Archive}
+        title={t('home.allArchived.title')}
+        message={t('home.allArchived.message', {count: boatCount})}>
+        <Button
+          label={t('home.allArchived.action')}
+          onPress={() => navigation.navigate('BoatList')}
+        />
+        <Button
+          variant="tonal"
+          label={t('boats.add')}
+          onPress={() => navigation.navigate('BoatEdit', {})}
+        />
+      </EmptyState>
+      <ShortcutGrid />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 440,
+    gap: SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xxl,
+  },
+  illustration: {aspectRatio: 1.9, borderRadius: 24, overflow: 'hidden'},
+  texts: {gap: SPACING.md, paddingHorizontal: SPACING.lg},
+});

@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import type {LucideIcon} from 'lucide-react-native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Route from 'lucide-react-native/icons/route';
+import Sailboat from 'lucide-react-native/icons/sailboat';
+import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {RADIUS, SPACING} from '../../styles/metrics';
+import {createThemedStyles} from '../../styles/theme';
+import {AppText} from '../common/AppText';
+import {Icon} from '../common/Icon';
+import {Touchable} from '../common/Touchable';
+import type {HomeNavigation} from './routes';
+
+// Fits the longest label at the default text size.
+const MIN_SHORTCUT_WIDTH = 88;
+
+interface ShortcutProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}
+
+function Shortcut({icon, label, onPress}: ShortcutProps): ReactElement {
+  const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.shortcut, {minWidth: MIN_SHORTCUT_WIDTH * fontScale}]}>
+      <Icon icon={icon} size={22} />
+      <AppText variant="label" isCentered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function ShortcutGrid(): ReactElement {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation<HomeNavigation>();
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      <Shortcut
+        icon={Sailboat}
+        label={t('boats.title')}
+        onPress={() => navigate('BoatList')}
+      />
+      <Shortcut
+        icon={Wrench}
+        label={t('common.tabs.maintenance')}
+        onPress={() => navigate('MaintenanceTab')}
+      />
+      <Shortcut
+        icon={FileText}
+        label={t('common.tabs.documents')}
+        onPress={() => navigate('DocumentsTab')}
+      />
+      <Shortcut
+        icon={Route}
+        label={t('common.tabs.trips')}
+        onPress={() => navigate('TripsTab')}
+      />
+      <Shortcut
+        icon={Wallet}
+        label={t('common.tabs.expenses')}
+        onPress={() => navigate('ExpensesTab', {screen: 'Expenses', pop: true})}
+      />
+      <Shortcut
+        icon={Settings}
+        label={t('settings.title')}
+        onPress={() => navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  shortcut: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+}));
