@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import type {ReminderStatus} from '../../models/maintenance/reminder-state';
 import {formatStateDetail} from '../../models/maintenance/reminder-text';
 import {selectToday} from '../../store/device/device-slice';
-import {selectRowBoatName} from '../../store/records/boat-selection';
 import {useAppSelector, useFormatters} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
@@ -12,6 +11,7 @@ import {joinDetails} from '../common/join-details';
 import {Row} from '../common/Row';
 import {IconTile} from '../common/Tiles';
 import {STATE_APPEARANCE} from './state-appearance';
+import {useOwnerLabel} from './use-owner-label';
 
 export const NextDueRow = memo(function ({
   status,
@@ -23,12 +23,9 @@ export const NextDueRow = memo(function ({
   const navigation = useNavigation();
   const formatters = useFormatters();
   const today = useAppSelector(selectToday);
-  const boatName = useAppSelector(rootState =>
-    selectRowBoatName(rootState, reminder.boatId),
-  );
   const details = joinDetails(
     formatStateDetail(status, today, t, formatters),
-    boatName,
+    useOwnerLabel(reminder),
   );
   const params = {reminderId: reminder.id};
 

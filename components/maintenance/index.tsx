@@ -1,8 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {SCREEN_OPTIONS} from '../routes';
+import {RootStack, SCREEN_OPTIONS} from '../routes';
 import {MaintenanceScreen} from './MaintenanceScreen';
+import {ReminderEditScreen} from './ReminderEditScreen';
 import type {MaintenanceStackRoutes} from './routes';
+import {ServiceEditScreen} from './ServiceEditScreen';
 
 const Stack = createNativeStackNavigator<MaintenanceStackRoutes>();
 
@@ -14,4 +16,9 @@ export function MaintenanceNavigator(): ReactElement {
   );
 }
 
-export const maintenanceModals = <></>;
+export const maintenanceModals = (
+  <>
+    <RootStack.Screen name="ReminderEdit" component={ReminderEditScreen} />
+    <RootStack.Screen name="ServiceEdit" component={ServiceEditScreen} />
+  </>
+);

@@ -2,6 +2,7 @@ import type {TFunction} from 'i18next';
 import type {IsoDate} from '../dates';
 import type {Formatters} from '../formatters';
 import type {Reminder} from '../records';
+import type {NextDue} from './reminder-completion';
 import type {ReminderStatus} from './reminder-state';
 
 export const DAYS_PER_MONTH = 365.25 / 12;
@@ -66,6 +67,23 @@ export function formatForecast(daysLeft: number, t: TFunction): string {
   }
   const {unit, count} = roundDuration(daysLeft);
   return t(`maintenance.forecast.${unit}`, {count});
+}
+
+/** "Next due 15 Oct 2028 or at 1,410 h", with the hours as the meter will show them. Null without a successor. */
+export function formatNextDue(
+  {dueDate, dueHours}: NextDue,
+  meterOffset: number,
+  t: TFunction,
+  {formatDate}: Formatters,
+): string | null {
+  const date = dueDate && formatDate(dueDate);
+  if (dueHours === null) {
+    return date && t('maintenance.serviceForm.nextDueDate', {date});
+  }
+  const hours = dueHours - meterOffset;
+  return date
+    ? t('maintenance.serviceForm.nextDueBoth', {date, hours})
+    : t('maintenance.serviceForm.nextDueHours', {hours});
 }
 
 /** Follows the name of the state, and gives the measure that caused it: "by 12.4 h", "in 5 days" or "20 Aug". */

@@ -1,0 +1,182 @@
+import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {parseDecimalInput} from '../../models/decimal-input';
+import type {ServiceFormOutput} from '../../models/maintenance/service-form';
+import {SERVICE_KINDS} from '../../models/maintenance/service-history';
+import {selectBoatEngines} from '../../store/engines/engine-selectors';
+import {selectDefaultEngineId} from '../../store/maintenance/engine-choice';
+import {selectNewService} from '../../store/maintenance/service-selectors';
+import {
+  addService,
+  updateService,
+} from '../../store/maintenance/service-thunks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+  useRecord,
+  useServices,
+} from '../common/app-hooks';
+import {Card} from '../common/Card';
+import {Columns} from '../common/Columns';
+import {BoatField} from '../common/form/BoatField';
+import {ChipField, SwitchField} from '../common/form/ChoiceFields';
+import {DateField} from '../common/form/DateField';
+import {FormScreen} from '../common/form/FormScreen';
+import {MoneyField} from '../common/form/MoneyField';
+import {NotesField, TextField} from '../common/form/TextField';
+import {useRecordEditor} from '../common/form/use-record-editor';
+import {LabeledValue} from '../common/LabeledValue';
+import {showToast} from '../common/Toast';
+import {EngineHoursField} from '../engines/EngineHoursField';
+import {ReceiptsField} from '../files/ReceiptsField';
+import type {ModalScreenProps} from '../routes';
+import {CompletionFields} from './CompletionFields';
+import {EngineField} from './EngineField';
+import {useServiceDeletion} from './use-service-deletion';
+import {useServiceForm} from './use-service-form';
+
+export function ServiceEditScreen({
+  route,
+}: ModalScreenProps<'ServiceEdit'>): ReactElement {
+  const {t} = useTranslation();
+  const {locale} = useServices();
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const {
+    isNew,
+    initialRecord: service,
+    applyEdits,
+  } = useRecordEditor('service', route.params.serviceId, (id, state) =>
+    selectNewService(state, id, route.params),
+  );
+  const deleteService = useServiceDeletion(service);
+  const form = useServiceForm(service);
+  const {control, setValue} = form;
+  const [boatId, engineId, date, costText] = useWatch({
+    control,
+    name: ['boatId', 'engineId', 'date', 'costCents'],
+  });
+  const boat = useRecord('boat', boatId);
+  const engine = useRecord('engine', engineId);
+  const engines = useAppSelector(state => selectBoatEngines(state, boatId));
+  const hasCost = (parseDecimalInput(costText, locale.formatTag) ?? 0) > 0;
+  // The reminder that is being marked done decides the boat and the engine.
+  const isOwnerFixed = isNew && service.reminderId !== null;
+
+  function handleEngineChange(nextEngineId: string | null): void {
+    setValue('reminderIds', []);
+    if (nextEngineId === null) {
+      setValue('engineHours', '');
+    }
+  }
+
+  function handleBoatChange(nextBoatId: string): void {
+    setValue('engineId', selectDefaultEngineId(store.getState(), nextBoatId));
+    setValue('engineHours', '');
+    setValue('reminderIds', []);
+  }
+
+  async function saveService(output: ServiceFormOutput): Promise<void> {
+    const {addsExpense, receipts, reminderIds, repeatOrigin, ...fields} =
+      output;
+    const links = {addsExpense, receipts, reminderIds, repeatOrigin};
+    if (isNew) {
+      await dispatch(addService(applyEdits(fields), links));
+      showToast('success', t('maintenance.serviceForm.saved'));
+    } else {
+      await dispatch(updateService(applyEdits(fields), links));
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t(
+        isNew ? 'maintenance.logService' : 'maintenance.serviceForm.editTitle',
+      )}
+      form={form}
+      onSave={saveService}
+      deletion={
+        isNew
+          ? undefined
+          : {
+              label: t('maintenance.serviceForm.delete'),
+              onDelete: deleteService,
+            }
+      }>
+      <Card>
+        <TextField
+          control={control}
+          name="title"
+          label={t('common.title')}
+          placeholder={t('maintenance.serviceForm.titlePlaceholder')}
+          autoFocus={service.title === ''}
+          nextField={engine ? 'engineHours' : 'costCents'}
+        />
+        <Columns>
+          {isOwnerFixed ? (
+            <LabeledValue label={t('common.boat')} value={boat?.name ?? null} />
+          ) : (
+            <BoatField
+              control={control}
+              name="boatId"
+              onValueChange={handleBoatChange}
+            />
+          )}
+          <DateField control={control} name="date" label={t('common.date')} />
+        </Columns>
+      </Card>
+      <ChipField
+        control={control}
+        name="kind"
+        label={t('maintenance.serviceForm.kind')}
+        options={SERVICE_KINDS.map(kind => ({
+          value: kind,
+          label: t(`maintenance.kinds.${kind}`),
+        }))}
+      />
+      <Card>
+        {!isOwnerFixed && engines.length > 0 && (
+          <EngineField
+            control={control}
+            name="engineId"
+            engines={engines}
+            onValueChange={handleEngineChange}
+          />
+        )}
+        {engine && (
+          <EngineHoursField
+            control={control}
+            name="engineHours"
+            engine={engine}
+            date={date}
+            sourceId={service.id}
+            placeholder={t('common.notSet')}
+            nextField="costCents"
+          />
+        )}
+        <MoneyField
+          control={control}
+          name="costCents"
+          currencyField="currency"
+          label={t('maintenance.serviceForm.cost')}
+          placeholder={t('common.optional')}
+          nextField="notes"
+        />
+        {hasCost && (
+          <SwitchField
+            control={control}
+            name="addsExpense"
+            label={t('expenses.link.addsExpense')}
+          />
+        )}
+      </Card>
+      <Card>
+        <NotesField control={control} name="notes" />
+        <ReceiptsField control={control} name="receipts" />
+      </Card>
+      {isNew && <CompletionFields mainReminderId={service.reminderId} />}
+    </FormScreen>
+  );
+}

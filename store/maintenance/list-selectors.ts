@@ -1,0 +1,94 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {TFunction} from 'i18next';
+import {
+  buildServiceHistory,
+  SERVICE_KINDS,
+} from '../../models/maintenance/service-history';
+import type {ReminderStatus} from '../../models/maintenance/reminder-state';
+import {buildUpcomingList} from '../../models/maintenance/upcoming-list';
+import type {ServiceRecord} from '../../models/records';
+import {createSearchFilter, normalizeSearchText} from '../../models/search';
+import {
+  filterByBoat,
+  selectBoats,
+  selectSelectedBoatId,
+} from '../records/boat-selection';
+import {
+  createNewestFirstSelector,
+  selectRecords,
+} from '../records/record-selectors';
+import {selectDefaultCurrency} from '../settings/settings-slice';
+import type {RootState} from '../store-types';
+import {selectVisibleReminderStatuses} from './reminder-selectors';
+
+const filterStatuses = createSearchFilter((status: ReminderStatus) => [
+  status.reminder.title,
+]);
+const filterServices = createSearchFilter((service: ServiceRecord) => [
+  service.title,
+  service.notes,
+]);
+
+const selectQuery = (_state: RootState, query: string): string => query;
+
+/** The searchable name of each boat and the position of each engine, by ID. */
+const selectOwnerTextById = createSelector(
+  [selectBoats, (state: RootState) => selectRecords(state, 'engine')],
+  (boats, engines): ReadonlyMap<string | null, string> =>
+    new Map([
+      ...boats.map(({id, name}) => [id, normalizeSearchText(name)] as const),
+      ...engines.map(
+        ({id, position}) => [id, normalizeSearchText(position ?? '')] as const,
+      ),
+    ]),
+);
+
+function getOwnerText(
+  {boatId, engineId}: Pick<ServiceRecord, 'boatId' | 'engineId'>,
+  textById: ReadonlyMap<string | null, string>,
+): string {
+  return `${textById.get(boatId) ?? ''} ${textById.get(engineId) ?? ''}`;
+}
+
+/** The selected boats' open reminders whose title, boat or engine matches `query`. */
+export const selectUpcomingList = createSelector(
+  [selectVisibleReminderStatuses, selectOwnerTextById, selectQuery],
+  (statuses, ownerTextById, query) =>
+    buildUpcomingList(
+      filterStatuses(statuses, query, ({reminder}) =>
+        getOwnerText(reminder, ownerTextById),
+      ),
+    ),
+);
+
+const selectServices = createNewestFirstSelector(
+  'service',
+  service => service.date,
+);
+
+/** The selected boats' services whose title, notes, kind, boat or engine matches `query`. */
+export const selectServiceHistory = createSelector(
+  [
+    selectServices,
+    selectSelectedBoatId,
+    selectOwnerTextById,
+    selectDefaultCurrency,
+    selectQuery,
+    (_state: RootState, _query: string, t: TFunction) => t,
+  ],
+  (services, boatId, ownerTextById, defaultCurrency, query, t) => {
+    const textByKind = new Map(
+      SERVICE_KINDS.map(kind => [
+        kind,
+        normalizeSearchText(t(`maintenance.kinds.${kind}`)),
+      ]),
+    );
+    const matches = filterServices(
+      filterByBoat(services, boatId),
+      query,
+      service =>
+        `${getOwnerText(service, ownerTextById)} ${textByKind.get(service.kind)}`,
+    );
+    return buildServiceHistory(matches, defaultCurrency);
+  },
+);
