@@ -4,11 +4,11 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {selectWaitingUploadCount} from '../../store/files/upload-selectors';
 import {
   selectBackupState,
   selectLastSyncAt,
   selectWaitingChangeCount,
-  selectWaitingFileCount,
 } from '../../store/sync/sync-selectors';
 import {TONE_COLORS} from '../../styles/colors';
 import {RADIUS, SPACING} from '../../styles/metrics';
@@ -49,7 +49,7 @@ export function BackupFigures(): ReactElement {
   const {formatDateTime} = useFormatters();
   const lastSyncAt = useAppSelector(selectLastSyncAt);
   const changeCount = useAppSelector(selectWaitingChangeCount);
-  const fileCount = useAppSelector(selectWaitingFileCount);
+  const fileCount = useAppSelector(selectWaitingUploadCount);
   return (
     <Card>
       <Row

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {selectWaitingUploadCount} from '../../store/files/upload-selectors';
 import {
   selectBackupState,
   selectLastSyncAt,
   selectRefusedItems,
   selectWaitingChangeCount,
-  selectWaitingFileCount,
 } from '../../store/sync/sync-selectors';
 import {useAppSelector, useFormatters} from '../common/app-hooks';
 import {joinDetails} from '../common/join-details';
@@ -19,7 +19,7 @@ function useBackupSummary(): string | null {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
   const changeCount = useAppSelector(selectWaitingChangeCount);
-  const fileCount = useAppSelector(selectWaitingFileCount);
+  const fileCount = useAppSelector(selectWaitingUploadCount);
   const refusedCount = useAppSelector(
     state => selectRefusedItems(state).length,
   );

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isBlockedState} from '../../models/sync/backup-status';
+import {retryFailedUploads} from '../../store/files/upload-queue';
 import {
   selectIsSyncing,
   syncRequested,
@@ -37,6 +38,7 @@ export function useManualSync(): ManualSync {
 
   function startSync(): void {
     dispatch(syncRequested());
+    dispatch(retryFailedUploads());
     setIsRequested(true);
   }
 

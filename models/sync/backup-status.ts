@@ -1,3 +1,4 @@
+import type {UploadRefusal} from '../local-file';
 import type {ApiSchemas, RecordByType, RecordType} from '../records';
 
 /** Why no sync can succeed at the moment. */
@@ -21,6 +22,6 @@ export type RefusedItem = {
   [Type in RecordType]: {
     type: Type;
     record: RecordByType[Type];
-    reason: ApiSchemas['RejectionReason'];
+    reason: ApiSchemas['RejectionReason'] | UploadRefusal;
   };
 }[RecordType];

@@ -84,6 +84,12 @@ export function applyPushOutcome(
   };
 }
 
+export function listRevivedIds(outcomes: readonly PushOutcome[]): string[] {
+  return outcomes
+    .filter(({entry, result}) => entry.isRevived && result.status === 'applied')
+    .map(({id}) => id);
+}
+
 /** Moves the cursor past the device's own writes while no other write lies between, to save pulling them. */
 export function advanceCursor(
   cursorRevision: number,

@@ -1,5 +1,7 @@
 import {RECORD_TYPES} from '../../models/records';
 import type {PulledRecord} from '../../models/sync/merge-record';
+import {selectLocalFiles} from '../files/file-selectors';
+import {uploadsRequeued} from '../files/local-files-reducer';
 import {
   listDeletedOwners,
   repairAttachments,
@@ -34,6 +36,8 @@ export async function pullRecords(context: SyncContext): Promise<void> {
     const knownEpoch = getState().sync.syncEpoch ?? syncEpoch;
     // Revisions go backwards when a database is restored without a new epoch.
     if (syncEpoch !== knownEpoch || latestRevision < cursorRevision) {
+      // No revision tells which files a restored server still has.
+      dispatch(uploadsRequeued(selectLocalFiles(getState()).map(({id}) => id)));
       dispatch(syncEpochChanged(syncEpoch));
       return pullRecords(context);
     }

@@ -1,10 +1,12 @@
 import {
   buildPushBatch,
   buildPushedChange,
+  listRevivedIds,
   type PendingRecord,
   type PushOutcome,
 } from '../../models/sync/push-batch';
 import {ApiError} from '../../services/api-errors';
+import {uploadsRequeued} from '../files/local-files-reducer';
 import {listPendingRecords} from './pending-records';
 import type {SyncContext} from './sync-context';
 import {recordsPushed} from './sync-slice';
@@ -29,6 +31,8 @@ export async function pushRecords(
     if (!outcomes) {
       return 'conflict';
     }
+    // The server deleted the file of a revived record, and accepts it again from now on.
+    context.dispatch(uploadsRequeued(listRevivedIds(outcomes)));
     context.dispatch(recordsPushed(outcomes));
     if (outcomes.some(({result}) => result.status === 'conflict')) {
       return 'conflict';

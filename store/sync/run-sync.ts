@@ -10,19 +10,25 @@ import {transferFinished} from './sync-slice';
 const MAX_ROUND_COUNT = 5;
 
 /** Pulls, then pushes, and repeats both after a conflict. */
-export async function syncRecords(context: SyncContext): Promise<void> {
-  const {dispatch, getState, services} = context;
-  const initialCursor = getState().sync.cursorRevision;
+async function exchangeRecords(context: SyncContext): Promise<void> {
   for (let round = 1; round <= MAX_ROUND_COUNT; round += 1) {
     await pullRecords(context);
     if ((await pushRecords(context)) === 'finished') {
-      if (getState().sync.cursorRevision !== initialCursor) {
-        dispatch(transferFinished(toIsoDateTime(services.clock.getNow())));
-      }
       return;
     }
   }
   throw new Error(`Pushes still conflict after ${MAX_ROUND_COUNT} pulls`);
+}
+
+export async function syncRecords(context: SyncContext): Promise<void> {
+  const {awaitWhileRunning, dispatch, flushStorage, getState, services} =
+    context;
+  const initialCursor = getState().sync.cursorRevision;
+  await exchangeRecords(context);
+  if (getState().sync.cursorRevision !== initialCursor) {
+    dispatch(transferFinished(toIsoDateTime(services.clock.getNow())));
+  }
+  await awaitWhileRunning(flushStorage());
 }
 
 /** Sends the settings that were edited on this device and adopts the others. */

@@ -1,15 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {IsoDateTime} from '../../models/dates';
-import type {LocalFile} from '../../models/local-file';
 import type {BackupState, RefusedItem} from '../../models/sync/backup-status';
-import {createTableQuery} from '../bucket-table';
+import {
+  selectRefusedUploads,
+  selectWaitingUploadCount,
+} from '../files/upload-selectors';
 import type {RootState} from '../store-types';
 import {listPendingRecords, listRejectedRecords} from './pending-records';
 import {selectIsRestored} from './sync-slice';
-
-const listWaitingFiles = createTableQuery((files: LocalFile[]) =>
-  files.filter(file => file.uploadState !== 'done'),
-);
 
 /** Counts the records and settings that a sync would send. */
 export function selectWaitingChangeCount({
@@ -23,29 +21,31 @@ export function selectWaitingChangeCount({
   );
 }
 
-export function selectWaitingFileCount(state: RootState): number {
-  return listWaitingFiles(state.localFiles).length;
-}
-
 export const selectRefusedItems = createSelector(
-  [(state: RootState) => state.records],
-  (records): RefusedItem[] =>
-    listRejectedRecords(records).flatMap(({type, entry}) =>
-      entry.rejectionReason
-        ? ({
-            type,
-            record: entry.data,
-            reason: entry.rejectionReason,
-          } as RefusedItem)
-        : [],
-    ),
+  [
+    (state: RootState) => listRejectedRecords(state.records),
+    selectRefusedUploads,
+  ],
+  (records, uploads) =>
+    [
+      ...records.map(({type, entry}) => ({
+        type,
+        record: entry.data,
+        reason: entry.rejectionReason,
+      })),
+      ...uploads.map(({file, refusal}) => ({
+        type: 'ownerId' in file ? 'attachment' : 'photo',
+        record: file,
+        reason: refusal,
+      })),
+    ] as RefusedItem[],
 );
 
 /** True while this device holds a change or a file that the server lacks. */
 export function selectHasUnsyncedData(state: RootState): boolean {
   return (
     selectWaitingChangeCount(state) > 0 ||
-    selectWaitingFileCount(state) > 0 ||
+    selectWaitingUploadCount(state) > 0 ||
     selectRefusedItems(state).length > 0
   );
 }

@@ -76,6 +76,12 @@ export const sync = {
       attachment: 'File',
     },
     reasons: {
+      quotaExceeded:
+        'Your backup has no room for more files. Delete some that you no longer need.',
+      tooLarge: 'The file is too large for the server.',
+      unreadable:
+        'The file is no longer on this phone. Remove it and add it again.',
+      unsupportedType: 'The server doesn’t accept this type of file.',
       invalid_record:
         'One of its details wasn’t accepted. Check it and save it again.',
       record_too_large: 'It’s too long. Shorten its notes.',

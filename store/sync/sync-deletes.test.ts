@@ -1,0 +1,206 @@
+import {
+  BOAT_ID,
+  buildBoat,
+  buildExpense,
+  buildOtherBoat,
+  buildService,
+  buildTrip,
+} from '../../__tests__/support/record-builders';
+import {
+  dropConnection,
+  launchDevicePair,
+  syncInOrder,
+  type SyncDevice,
+} from '../../__tests__/support/sync-device';
+import {attachReceipt} from '../../__tests__/support/sync-files';
+import {TEST_EMAIL} from '../../__tests__/support/test-account';
+import {removeRecord, upsertRecord} from '../../models/record-changes';
+
+const otherBoat = buildOtherBoat();
+const expense = buildExpense();
+const service = buildService({expenseId: expense.id});
+
+function launchDevices() {
+  return launchDevicePair({
+    boat: [buildBoat(), otherBoat],
+    service: [service],
+    expense: [expense],
+  });
+}
+
+async function launchDevicesWithReceipt() {
+  const devices = await launchDevices();
+  const receipt = await attachReceipt(devices.phone, service);
+  // The second sync pushes the key that the upload returned.
+  await syncInOrder(devices.phone, devices.phone, devices.tablet);
+  return {...devices, receipt};
+}
+
+function moveService(device: SyncDevice) {
+  const boatId = otherBoat.id;
+  return device.saveChanges(
+    upsertRecord('service', {...service, boatId}),
+    ...device
+      .listRecords('attachment')
+      .map(receipt => upsertRecord('attachment', {...receipt, boatId})),
+  );
+}
+
+describe('a boat deleted while another device adds to it', () => {
+  it.each(['before', 'after'])(
+    'takes a record that syncs %s the delete with it',
+    async order => {
+      const {phone, tablet} = await launchDevices();
+      const [first, second] =
+        order === 'before' ? [tablet, phone] : [phone, tablet];
+
+      await phone.deleteBoat(BOAT_ID);
+      await tablet.saveChanges(upsertRecord('trip', buildTrip()));
+      await syncInOrder(first, second, first);
+
+      expect(phone.listRecords('trip')).toEqual([]);
+      expect(tablet.listRecords('trip')).toEqual([]);
+      expect(tablet.listRecords('boat')).toEqual([otherBoat]);
+    },
+  );
+});
+
+describe('a service and its receipt moved off a boat', () => {
+  function expectMovedService(device: SyncDevice) {
+    const moved = [{boatId: otherBoat.id}];
+    expect(device.listRecords('service')).toMatchObject(moved);
+    expect(device.listRecords('attachment')).toMatchObject(moved);
+    expect(device.services.server.listFiles(TEST_EMAIL)).toHaveLength(1);
+  }
+
+  it('survive when the same device then deletes the boat', async () => {
+    const {phone, tablet} = await launchDevicesWithReceipt();
+
+    await moveService(tablet);
+    await tablet.deleteBoat(BOAT_ID);
+    await syncInOrder(tablet, phone);
+
+    expectMovedService(phone);
+  });
+
+  it('survive when another device deletes the boat without knowing of the move', async () => {
+    const {phone, tablet} = await launchDevicesWithReceipt();
+
+    await moveService(phone);
+    await tablet.deleteBoat(BOAT_ID);
+    await syncInOrder(phone, tablet);
+
+    expectMovedService(tablet);
+  });
+
+  it('survive when the delete reaches the server before the move', async () => {
+    const {phone, tablet} = await launchDevicesWithReceipt();
+
+    await moveService(phone);
+    await tablet.deleteBoat(BOAT_ID);
+    await syncInOrder(tablet, phone, tablet);
+
+    expectMovedService(tablet);
+  });
+
+  it('survive when the response to that late move is lost', async () => {
+    const {phone, tablet} = await launchDevicesWithReceipt();
+    await moveService(phone);
+    await tablet.deleteBoat(BOAT_ID);
+    await tablet.sync();
+
+    await phone.sync({afterResponse: dropConnection});
+    await syncInOrder(phone, tablet);
+
+    expectMovedService(tablet);
+  });
+
+  it('are deleted with their new boat before the move has synced', async () => {
+    const {phone, tablet} = await launchDevicesWithReceipt();
+
+    await moveService(phone);
+    await phone.deleteBoat(otherBoat.id);
+    await syncInOrder(phone, tablet);
+
+    expect(tablet.listRecords('service')).toEqual([]);
+  });
+});
+
+describe('a file deleted offline', () => {
+  it('is removed from the server at the next sync', async () => {
+    const {tablet, server, receipt} = await launchDevicesWithReceipt();
+    await tablet.saveChanges(removeRecord('attachment', receipt.id));
+    await tablet.restart();
+    expect(server.listFiles(TEST_EMAIL)).toHaveLength(1);
+
+    await tablet.sync();
+
+    expect(server.listFiles(TEST_EMAIL)).toEqual([]);
+  });
+
+  it('is removed from the other device', async () => {
+    const {phone, tablet, receipt} = await launchDevicesWithReceipt();
+
+    await tablet.saveChanges(removeRecord('attachment', receipt.id));
+    await syncInOrder(tablet, phone);
+
+    expect(phone.services.fileStorage.listStoredFiles()).toEqual([]);
+  });
+});
+
+describe('a receipt added to a service on one device', () => {
+  it('is deleted when another device has deleted the service and its expense', async () => {
+    const {phone, tablet, server} = await launchDevices();
+
+    await attachReceipt(phone, service);
+    await tablet.saveChanges(
+      removeRecord('service', service.id),
+      removeRecord('expense', expense.id),
+    );
+    await syncInOrder(phone, tablet, phone, tablet);
+
+    expect(tablet.listRecords('attachment')).toEqual([]);
+    expect(server.listFiles(TEST_EMAIL)).toEqual([]);
+  });
+
+  it('passes to the expense that another device has kept', async () => {
+    const {phone, tablet} = await launchDevices();
+
+    await attachReceipt(phone, service);
+    await tablet.saveChanges(removeRecord('service', service.id));
+    await syncInOrder(tablet, phone, tablet);
+
+    expect(tablet.listRecords('attachment')).toMatchObject([
+      {ownerType: 'expense', ownerId: expense.id},
+    ]);
+  });
+
+  it.each(['before', 'after'])(
+    'follows a move on another device that syncs %s it',
+    async order => {
+      const {phone, tablet} = await launchDevices();
+      const [first, second] =
+        order === 'before' ? [tablet, phone] : [phone, tablet];
+
+      await attachReceipt(phone, service);
+      await moveService(tablet);
+      await syncInOrder(first, second, first);
+
+      expect(first.listRecords('attachment')).toMatchObject([
+        {boatId: otherBoat.id},
+      ]);
+    },
+  );
+
+  it('is kept by a device that does not have the service', async () => {
+    const {phone, tablet, server} = await launchDevices();
+    const rejectedService = buildService();
+    server.setRejection(rejectedService.id, 'invalid_record');
+
+    await phone.saveChanges(upsertRecord('service', rejectedService));
+    await attachReceipt(phone, rejectedService);
+    await syncInOrder(phone, tablet);
+
+    expect(tablet.listRecords('attachment')).toHaveLength(1);
+  });
+});
