@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {SCREEN_OPTIONS} from '../routes';
+import {RootStack, SCREEN_OPTIONS} from '../routes';
+import {TripEditScreen} from './TripEditScreen';
 import {TripsScreen} from './TripsScreen';
 import type {TripsStackRoutes} from './routes';
 
@@ -14,4 +15,6 @@ export function TripsNavigator(): ReactElement {
   );
 }
 
-export const tripModals = <></>;
+export const tripModals = (
+  <RootStack.Screen name="TripEdit" component={TripEditScreen} />
+);

@@ -1,0 +1,121 @@
+import {compareStrings, groupByKey} from '../collections';
+import {getIsoDate} from '../dates';
+import {
+  getTripReadingDate,
+  roundHours,
+  type DatedReading,
+} from '../engines/engine-hours';
+import type {Trip} from '../records';
+import {getDurationMinutes} from './trip-times';
+
+// Allows for warming up, and for start and end times entered from memory.
+const DURATION_TOLERANCE_HOURS = 1;
+const MAX_RUN_HOURS_WITHOUT_END = 24;
+
+/**
+ * Returns how long the engines ran on each trip, by trip ID. Twin engines run
+ * at the same time, so the longer run counts. A trip is absent when the
+ * readings do not determine its hours.
+ */
+export function getRunHoursByTripId(
+  newestFirstTrips: readonly Trip[],
+  readingsByEngineId: ReadonlyMap<string, readonly DatedReading[]>,
+): ReadonlyMap<string, number> {
+  const runHoursByTripId = new Map<string, number>();
+  const oldestFirstTrips = [...newestFirstTrips].reverse();
+  for (const trips of groupByKey(
+    oldestFirstTrips,
+    trip => trip.boatId,
+  ).values()) {
+    for (const engineId of listEngineIds(trips)) {
+      const readings = readingsByEngineId.get(engineId) ?? [];
+      for (const {tripId, hours} of listEngineRuns(engineId, trips, readings)) {
+        runHoursByTripId.set(
+          tripId,
+          Math.max(hours, runHoursByTripId.get(tripId) ?? 0),
+        );
+      }
+    }
+  }
+  return runHoursByTripId;
+}
+
+function listEngineIds(trips: readonly Trip[]): Set<string> {
+  const engineIds = new Set<string>();
+  for (const trip of trips) {
+    trip.engineHours.forEach(reading => engineIds.add(reading.engineId));
+  }
+  return engineIds;
+}
+
+interface EngineRun {
+  tripId: string;
+  hours: number;
+}
+
+/** Subtracts from each trip's reading the last reading before its start. `trips` is oldest first. */
+function listEngineRuns(
+  engineId: string,
+  trips: readonly Trip[],
+  readings: readonly DatedReading[],
+): EngineRun[] {
+  const otherReadings = readings
+    .filter(reading => reading.sourceType !== 'trip')
+    .sort(
+      (first, second) =>
+        compareStrings(first.date, second.date) || first.hours - second.hours,
+    );
+  const runs: EngineRun[] = [];
+  let readingIndex = 0;
+  let previousTripDate = '';
+  // Unknown after a trip without a reading, whose hours must not count toward the next trip.
+  let startHours: number | undefined;
+
+  for (const trip of trips) {
+    const endHours = trip.engineHours.find(
+      entry => entry.engineId === engineId,
+    )?.hours;
+    let reading = otherReadings[readingIndex];
+    while (reading && isReadBeforeTrip(reading, trip, endHours)) {
+      const isAfterPreviousTrip =
+        reading.date > previousTripDate ||
+        (startHours !== undefined && reading.hours > startHours);
+      if (isAfterPreviousTrip) {
+        startHours = reading.hours;
+      }
+      readingIndex += 1;
+      reading = otherReadings[readingIndex];
+    }
+
+    if (startHours !== undefined && endHours !== undefined) {
+      const hours = roundHours(endHours - startHours);
+      if (hours >= 0 && hours <= getMaxRunHours(trip)) {
+        runs.push({tripId: trip.id, hours});
+      }
+    }
+    startHours = endHours;
+    previousTripDate = getTripReadingDate(trip);
+  }
+  return runs;
+}
+
+/** A reading has no time of day, so on the start date its hours decide. */
+function isReadBeforeTrip(
+  reading: DatedReading,
+  trip: Trip,
+  endHours: number = Infinity,
+): boolean {
+  const startDate = getIsoDate(trip.startAt);
+  return (
+    reading.date < startDate ||
+    (reading.date === startDate && reading.hours < endHours)
+  );
+}
+
+/** A larger difference between two readings includes running that was not logged. */
+function getMaxRunHours(trip: Trip): number {
+  const durationMinutes = getDurationMinutes(trip);
+  return durationMinutes === null
+    ? MAX_RUN_HOURS_WITHOUT_END
+    : durationMinutes / 60 + DURATION_TOLERANCE_HOURS;
+}
