@@ -14,7 +14,7 @@ import {Card} from '../common/Card';
 import {Icon} from '../common/Icon';
 import {joinDetails} from '../common/join-details';
 import {Touchable} from '../common/Touchable';
-import {getBarHeights} from './bar-heights';
+import {getBarLengths} from './bar-lengths';
 
 const BAR_WIDTH = 12;
 const BAR_GAP = 5;
@@ -82,7 +82,7 @@ function RecentMonthBars({
   months: readonly MonthTotal[];
 }): ReactElement {
   const colors = useColors();
-  const heights = getBarHeights(
+  const heights = getBarLengths(
     months.map(month => month.totalCents),
     MIN_BAR_HEIGHT,
     CHART_HEIGHT,

@@ -6,10 +6,8 @@ import {
 } from '../../models/expenses/linked-expense';
 import type {RecordChange} from '../../models/record-changes';
 import type {Expense} from '../../models/records';
-import {
-  selectExpenseLink,
-  selectOwnedAttachments,
-} from '../../store/expenses/link-selectors';
+import {selectExpenseLink} from '../../store/expenses/link-selectors';
+import {selectOwnerAttachments} from '../../store/files/file-selectors';
 import {selectRecord} from '../../store/records/record-selectors';
 import {useAppStore, useFormatters, useServices} from '../common/app-hooks';
 import {useConfirmation} from '../common/use-confirmation';
@@ -76,7 +74,7 @@ export function useSourceDeletion(): (
     return buildSourceDeleteChanges(source, {
       link: getStoredLink(source),
       keepsExpense: choice === 'keepExpense',
-      sourceReceipts: selectOwnedAttachments(
+      sourceReceipts: selectOwnerAttachments(
         store.getState(),
         source.record.id,
       ),

@@ -47,10 +47,17 @@ export function buildSourceSaveChanges(
   return [
     upsertRecord(source.type, {...source.record, expenseId: expense.id}),
     upsertRecord('expense', expense),
-    ...(link?.receipts ?? []).map(receipt =>
-      upsertRecord('attachment', {...receipt, boatId: expense.boatId}),
-    ),
+    ...moveReceipts(link?.receipts ?? [], expense.boatId),
   ];
+}
+
+function moveReceipts(
+  receipts: readonly Attachment[],
+  boatId: string,
+): RecordChange[] {
+  return receipts.map(receipt =>
+    upsertRecord('attachment', {...receipt, boatId}),
+  );
 }
 
 function createLinkedExpense(id: string, source: ExpenseSource): Expense {
@@ -130,10 +137,14 @@ function buildUnlinkChanges(
 export function buildExpenseSaveChanges(
   expense: Expense,
   source: ExpenseSource | null,
+  sourceReceipts: readonly Attachment[] = [],
 ): RecordChange[] {
   const changes = [upsertRecord('expense', expense)];
   if (source) {
-    changes.push(upsertRecord(source.type, applySharedFields(source, expense)));
+    changes.push(
+      upsertRecord(source.type, applySharedFields(source, expense)),
+      ...moveReceipts(sourceReceipts, expense.boatId),
+    );
   }
   return changes;
 }

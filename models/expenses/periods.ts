@@ -1,4 +1,10 @@
-import {addMonths, getIsoMonth, type IsoMonth} from '../dates';
+import {
+  addMonths,
+  getIsoMonth,
+  getIsoYear,
+  type IsoDate,
+  type IsoMonth,
+} from '../dates';
 import type {Expense} from '../records';
 
 /** A calendar year (`YYYY`) or month (`YYYY-MM`): a prefix of every date in it. */
@@ -14,6 +20,21 @@ export function shiftPeriod(period: Period, periodCount: number): Period {
   return getPeriodUnit(period) === 'month'
     ? getIsoMonth(addMonths(`${period}-01`, periodCount))
     : String(Number(period) + periodCount);
+}
+
+/** A month becomes its year. A year becomes this month, or its December when it is another year. */
+export function convertPeriod(
+  period: Period,
+  unit: PeriodUnit,
+  today: IsoDate,
+): Period {
+  if (unit === getPeriodUnit(period)) {
+    return period;
+  }
+  if (unit === 'year') {
+    return getIsoYear(period);
+  }
+  return period === getIsoYear(today) ? getIsoMonth(today) : `${period}-12`;
 }
 
 /** Lists `monthCount` consecutive months, oldest first. */

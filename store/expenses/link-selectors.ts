@@ -1,7 +1,9 @@
 import type {ExpenseSource} from '../../models/expenses/expense-source';
 import type {ExpenseLink} from '../../models/expenses/linked-expense';
-import type {Attachment, Expense} from '../../models/records';
-import {selectRecord, selectRecords} from '../records/record-selectors';
+import type {AttachmentOwner} from '../../models/files/attachments';
+import type {Expense} from '../../models/records';
+import {selectOwnerAttachments} from '../files/file-selectors';
+import {selectRecord} from '../records/record-selectors';
 import {getRecord, type RecordTables} from '../records/record-tables';
 import type {RootState} from '../store-types';
 
@@ -31,13 +33,22 @@ export function selectExpenseSource(
   return findExpenseSource(state.records, expense);
 }
 
-export function selectOwnedAttachments(
+/** A service and its expense share the service's receipts, unless the expense already has its own. */
+export function selectReceiptOwner(
   state: RootState,
-  ownerId: string,
-): Attachment[] {
-  return selectRecords(state, 'attachment').filter(
-    attachment => attachment.ownerId === ownerId,
-  );
+  expense: Expense,
+): AttachmentOwner {
+  const {id, boatId} = expense;
+  const source = selectExpenseSource(state, expense);
+  return source?.type === 'service' &&
+    selectOwnerAttachments(state, id).length === 0
+    ? {ownerType: 'service', ownerId: source.record.id, boatId}
+    : {ownerType: 'expense', ownerId: id, boatId};
+}
+
+export function selectHasReceipt(state: RootState, expense: Expense): boolean {
+  const {ownerId} = selectReceiptOwner(state, expense);
+  return selectOwnerAttachments(state, ownerId).length > 0;
 }
 
 /** Reads the stored link of a service's or trip's `expenseId`. Not memoized: call it when saving. */
@@ -48,6 +59,6 @@ export function selectExpenseLink(
   const expense = selectRecord(state, 'expense', expenseId);
   const source = expense && selectExpenseSource(state, expense);
   return source
-    ? {source, expense, receipts: selectOwnedAttachments(state, expense.id)}
+    ? {source, expense, receipts: selectOwnerAttachments(state, expense.id)}
     : null;
 }

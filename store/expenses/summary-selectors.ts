@@ -60,3 +60,12 @@ export const selectYearSpendByBoat = createSelector(
     );
   },
 );
+
+/** This year and each year in which a selected boat has an expense, newest first. */
+export const selectExpenseYears = createSelector(
+  [selectUnsortedExpenses, selectToday],
+  (expenses, today): string[] => {
+    const years = new Set(expenses.map(expense => getIsoYear(expense.date)));
+    return [...years.add(getIsoYear(today))].sort().reverse();
+  },
+);
