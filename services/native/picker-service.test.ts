@@ -101,6 +101,16 @@ describe('documents', () => {
     });
   });
 
+  it('rejects a document above 20 MB by its reported size', async () => {
+    jest
+      .mocked(pick)
+      .mockResolvedValue([{uri: 'content://documents/1', size: 20_971_521}]);
+
+    await expect(pickerService.pickDocument()).rejects.toMatchObject({
+      code: 'tooLarge',
+    });
+  });
+
   it('rejects a failed copy with its cause', async () => {
     mockDocument('policy');
     jest

@@ -13,6 +13,7 @@ import {
   type ErrorCode,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+import {MAX_FILE_SIZE_BYTES} from '../../models/files/file-record';
 import {FileError, type FileErrorCode} from '../file-error';
 import type {PickedFile, PickerService} from '../picker-service';
 import {
@@ -64,7 +65,8 @@ export const pickerService: PickerService = {
         1,
       ),
     ),
-  pickDocument: () => runFileOperation(() => pickFile(DOCUMENT_TYPES)),
+  pickDocument: () =>
+    runFileOperation(() => pickFile(DOCUMENT_TYPES, MAX_FILE_SIZE_BYTES)),
   pickSpreadsheet: () => runFileOperation(() => pickFile(SPREADSHEET_TYPES)),
 };
 
@@ -87,9 +89,15 @@ async function importImage({uri}: Asset): Promise<PickedFile> {
   return {uri: await moveToTemporaryDirectory(uri), fileName: null};
 }
 
-async function pickFile(fileTypes: string[]): Promise<PickedFile[]> {
+async function pickFile(
+  fileTypes: string[],
+  maxSizeBytes = Infinity,
+): Promise<PickedFile[]> {
   try {
     const [document] = await pick({type: fileTypes});
+    if (document.size !== null && document.size > maxSizeBytes) {
+      throw new FileError('tooLarge');
+    }
     return [await importDocument(document)];
   } catch (error) {
     if (isErrorWithCode(error) && CANCELLATION_CODES.includes(error.code)) {
