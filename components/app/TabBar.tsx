@@ -8,8 +8,11 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {selectUrgentDocumentCount} from '../../store/documents/document-selectors';
+import {selectUrgentReminderCount} from '../../store/maintenance/reminder-selectors';
 import {CONTENT_COLUMN, RADIUS, SPACING} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
+import {useAppSelector} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
@@ -24,6 +27,8 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const urgentReminderCount = useAppSelector(selectUrgentReminderCount);
+  const urgentDocumentCount = useAppSelector(selectUrgentDocumentCount);
 
   function getTabProps(
     name: keyof TabRoutes,
@@ -56,11 +61,13 @@ export function TabBar({
         />
         <Tab
           icon={Wrench}
+          count={urgentReminderCount}
           label={t('common.tabs.maintenance')}
           {...getTabProps('MaintenanceTab')}
         />
         <Tab
           icon={FileText}
+          count={urgentDocumentCount}
           label={t('common.tabs.documents')}
           {...getTabProps('DocumentsTab')}
         />
