@@ -1,14 +1,92 @@
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {searchDocuments} from '../../models/documents/document-search';
+import {selectListedDocuments} from '../../store/documents/document-selectors';
+import {selectBoats} from '../../store/records/boat-selection';
+import {useAppSelector} from '../common/app-hooks';
 import {BoatSwitcher} from '../common/BoatSwitcher';
+import {Button} from '../common/Button';
+import {EmptyState, NoSearchResults} from '../common/EmptyState';
+import {RecordList} from '../common/list/RecordList';
 import {NoBoatState} from '../common/NoBoatState';
 import {Screen} from '../common/screen/Screen';
+import {HeaderButton} from '../common/screen/ScreenHeader';
+import {SearchField} from '../common/SearchField';
+import {AvailabilityStrip} from './AvailabilityStrip';
+import {DocumentRow} from './DocumentRow';
+import {DocumentTotals} from './DocumentTotals';
 
 export function DocumentsScreen(): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const boats = useAppSelector(selectBoats);
+  const documents = useAppSelector(selectListedDocuments);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const matchingDocuments = useMemo(
+    () =>
+      searchDocuments(documents, deferredQuery, boats, type =>
+        t(`documents.types.${type}`),
+      ),
+    [boats, deferredQuery, documents, t],
+  );
+
+  function addDocument(): void {
+    navigation.navigate('DocumentEdit', {});
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (boats.length === 0) {
+      return <NoBoatState message={t('documents.noBoat')} />;
+    }
+    if (documents.length > 0) {
+      return <NoSearchResults query={query} />;
+    }
+    return (
+      <EmptyState
+        icon={FileText}
+        title={t('documents.empty.title')}
+        message={t('documents.empty.message')}>
+        <Button label={t('documents.empty.action')} onPress={addDocument} />
+      </EmptyState>
+    );
+  }
+
   return (
-    <Screen title={t('common.tabs.documents')} headerBottom={<BoatSwitcher />}>
-      <NoBoatState message={t('common.tabs.documents')} />
+    <Screen
+      title={t('common.tabs.documents')}
+      headerRight={
+        boats.length > 0 && (
+          <HeaderButton
+            icon={Plus}
+            label={t('documents.add')}
+            onPress={addDocument}
+          />
+        )
+      }
+      headerBottom={<BoatSwitcher />}>
+      <AvailabilityStrip />
+      <RecordList
+        items={matchingDocuments}
+        getItemId={document => document.id}
+        getGroupKey={document => document.type}
+        getGroupTitle={document => t(`documents.types.${document.type}`)}
+        renderRow={document => <DocumentRow document={document} />}
+        header={
+          documents.length > 0 && (
+            <SearchField
+              label={t('documents.search')}
+              query={query}
+              onChange={setQuery}
+            />
+          )
+        }
+        footer={<DocumentTotals documents={matchingDocuments} />}
+        emptyState={renderEmptyState()}
+      />
     </Screen>
   );
 }

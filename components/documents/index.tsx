@@ -1,7 +1,9 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {SCREEN_OPTIONS} from '../routes';
+import {RootStack, SCREEN_OPTIONS} from '../routes';
+import {DocumentEditScreen} from './DocumentEditScreen';
 import {DocumentsScreen} from './DocumentsScreen';
+import {DocumentViewerScreen} from './DocumentViewerScreen';
 import type {DocumentsStackRoutes} from './routes';
 
 const Stack = createNativeStackNavigator<DocumentsStackRoutes>();
@@ -14,4 +16,9 @@ export function DocumentsNavigator(): ReactElement {
   );
 }
 
-export const documentModals = <></>;
+export const documentModals = (
+  <>
+    <RootStack.Screen name="DocumentEdit" component={DocumentEditScreen} />
+    <RootStack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+  </>
+);

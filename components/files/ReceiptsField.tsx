@@ -4,10 +4,9 @@ import X from 'lucide-react-native/icons/x';
 import {Fragment, type ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {removeFile, type AttachmentFile} from '../../models/files/attachments';
 import {CARD_PADDING, SPACING} from '../../styles/metrics';
-import {useColors} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Divider} from '../common/Card';
 import {FieldMessage} from '../common/form/FieldMessage';
@@ -19,6 +18,7 @@ import {useUploadStatus} from './file-hooks';
 import {FileThumbnail} from './FileThumbnail';
 import {formatFileSize} from './format-file-size';
 import {ImportErrorBanner} from './ImportErrorBanner';
+import {ImportingRow} from './ImportingRow';
 import {RetryUploadButton, UploadStatusLine} from './UploadStatusLine';
 import {
   useAttachmentsField,
@@ -31,7 +31,6 @@ export function ReceiptsField<Values extends FieldValues>(
   props: AttachmentsFieldProps<Values>,
 ): ReactElement {
   const {t} = useTranslation();
-  const colors = useColors();
   const {value, error, lastResult, importFiles, updateValue} =
     useAttachmentsField(props);
   const chooseSource = useSourceChoice(t('files.receipts.add'), [
@@ -64,11 +63,7 @@ export function ReceiptsField<Values extends FieldValues>(
         </Fragment>
       ))}
       {value.isImporting ? (
-        <Row
-          leading={<ActivityIndicator color={colors.accent} aria-hidden />}
-          title={t('files.importing')}
-          titleColor="textMuted"
-        />
+        <ImportingRow />
       ) : (
         <Row
           leading={<Icon icon={Paperclip} />}

@@ -1,1 +1,9 @@
-export const fileModals = <></>;
+import {RootStack} from '../routes';
+import {AttachmentViewerScreen} from './AttachmentViewerScreen';
+
+export const fileModals = (
+  <RootStack.Screen
+    name="AttachmentViewer"
+    component={AttachmentViewerScreen}
+  />
+);

@@ -5,6 +5,7 @@ import {
   MAX_ATTACHMENT_EDGE_PX,
   type AttachmentsValue,
 } from '../../models/files/attachments';
+import type {DraftFile} from '../../models/files/file-record';
 import {releaseDraftFile} from '../../store/files/file-cleanup';
 import {useAppDispatch} from '../common/app-hooks';
 import type {FieldProps} from '../common/form/field-props';
@@ -24,10 +25,10 @@ interface AttachmentsField extends FileImport {
 }
 
 /** Binds a form's receipts or pages to the pickers. */
-export function useAttachmentsField<Values extends FieldValues>({
-  control,
-  name,
-}: AttachmentsFieldProps<Values>): AttachmentsField {
+export function useAttachmentsField<Values extends FieldValues>(
+  {control, name}: AttachmentsFieldProps<Values>,
+  onFileAdded?: (file: DraftFile) => void,
+): AttachmentsField {
   const {getValues} = useFormContext<Values>();
   const {field, fieldState} = useController({control, name});
   const retainDraft = useScreenDrafts();
@@ -42,6 +43,7 @@ export function useAttachmentsField<Values extends FieldValues>({
     onFileImported(file) {
       retainDraft(file.id);
       updateValue(value => ({...value, files: [...value.files, file]}));
+      onFileAdded?.(file);
     },
     onImportingChange: isImporting =>
       updateValue(value => ({...value, isImporting})),

@@ -1,12 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import type {DraftFile} from '../../models/files/file-record';
 import {MAX_PHOTO_COUNT, MAX_PHOTO_EDGE_PX} from '../../models/photos/photos';
 import {selectBoatPhotos} from '../../store/photos/photo-selectors';
 import {addPhoto} from '../../store/photos/photo-thunks';
-import {useColors} from '../../styles/theme';
 import {useAppDispatch, useAppSelector} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
@@ -15,6 +13,7 @@ import {Row} from '../common/Row';
 import {IconTile} from '../common/Tiles';
 import {showToast} from '../common/Toast';
 import {ImportErrorBanner} from '../files/ImportErrorBanner';
+import {ImportingRow} from '../files/ImportingRow';
 import {useFileImport, useSourceChoice} from '../files/use-file-import';
 import {PhotoStrip} from './PhotoStrip';
 
@@ -44,7 +43,6 @@ interface AddPhotoRowProps {
 
 function AddPhotoRow({boatId, photoCount}: AddPhotoRowProps): ReactElement {
   const {t} = useTranslation();
-  const colors = useColors();
   const dispatch = useAppDispatch();
   const [isImporting, setIsImporting] = useState(false);
   const chooseSource = useSourceChoice(t('photos.add'), ['camera', 'library']);
@@ -55,7 +53,6 @@ function AddPhotoRow({boatId, photoCount}: AddPhotoRowProps): ReactElement {
     onImportingChange: setIsImporting,
   });
   const isAtLimit = photoCount >= MAX_PHOTO_COUNT;
-  const canAdd = !isAtLimit && !isImporting;
   const limitMessage = t('photos.limitReached', {limit: MAX_PHOTO_COUNT});
   const hint = photoCount === 0 ? t('photos.firstIsCover') : null;
 
@@ -75,18 +72,19 @@ function AddPhotoRow({boatId, photoCount}: AddPhotoRowProps): ReactElement {
 
   return (
     <>
-      <Row
-        leading={
-          <IconTile icon={Camera} tone={canAdd ? 'accent' : 'neutral'} />
-        }
-        title={t(isImporting ? 'files.importing' : 'photos.add')}
-        titleColor={canAdd ? 'accent' : 'textMuted'}
-        subtitle={isAtLimit ? limitMessage : hint}
-        action={
-          isImporting && <ActivityIndicator color={colors.accent} aria-hidden />
-        }
-        onPress={canAdd ? addPhotos : undefined}
-      />
+      {isImporting ? (
+        <ImportingRow />
+      ) : (
+        <Row
+          leading={
+            <IconTile icon={Camera} tone={isAtLimit ? 'neutral' : 'accent'} />
+          }
+          title={t('photos.add')}
+          titleColor={isAtLimit ? 'textMuted' : 'accent'}
+          subtitle={isAtLimit ? limitMessage : hint}
+          onPress={isAtLimit ? undefined : addPhotos}
+        />
+      )}
       <ImportErrorBanner result={lastResult} />
     </>
   );

@@ -1,1 +1,6 @@
-export const photoModals = <></>;
+import {RootStack} from '../routes';
+import {PhotoViewerScreen} from './PhotoViewerScreen';
+
+export const photoModals = (
+  <RootStack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+);

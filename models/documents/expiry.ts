@@ -6,6 +6,11 @@ export const EXPIRY_LEAD_DAYS = 30;
 export type ExpiryStatus = 'valid' | 'expiresSoon' | 'expired';
 export type DatedDocument = Document & {expiryDate: IsoDate};
 
+export interface DocumentCounts {
+  expiredCount: number;
+  expiresSoonCount: number;
+}
+
 export function hasExpiryDate(document: Document): document is DatedDocument {
   return document.expiryDate !== null;
 }
@@ -23,4 +28,17 @@ export function getExpiryStatus(
     return 'expired';
   }
   return expiryDate <= getLastUrgentDate(today) ? 'expiresSoon' : 'valid';
+}
+
+export function countUrgentDocuments(
+  urgentDocuments: readonly DatedDocument[],
+  today: IsoDate,
+): DocumentCounts {
+  const expiredCount = urgentDocuments.filter(
+    ({expiryDate}) => expiryDate < today,
+  ).length;
+  return {
+    expiredCount,
+    expiresSoonCount: urgentDocuments.length - expiredCount,
+  };
 }

@@ -1,11 +1,17 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {compareStrings, groupByKey} from '../../models/collections';
+import {
+  createDocument,
+  createRenewal,
+} from '../../models/documents/document-form';
 import {sortDocuments} from '../../models/documents/document-order';
 import {
+  countUrgentDocuments,
   getExpiryStatus,
   getLastUrgentDate,
   hasExpiryDate,
   type DatedDocument,
+  type DocumentCounts,
   type ExpiryStatus,
 } from '../../models/documents/expiry';
 import type {Attachment, Document} from '../../models/records';
@@ -15,18 +21,26 @@ import {selectAttachmentsByOwnerId} from '../files/file-selectors';
 import {
   filterByBoat,
   selectActiveBoats,
+  selectDefaultBoatId,
   selectSelectedBoatId,
 } from '../records/boat-selection';
-import {selectRecords} from '../records/record-selectors';
+import {selectRecord, selectRecords} from '../records/record-selectors';
 import type {RootState} from '../store-types';
-
-export interface DocumentCounts {
-  expiredCount: number;
-  expiresSoonCount: number;
-}
 
 function selectDocuments(state: RootState): readonly Document[] {
   return selectRecords(state, 'document');
+}
+
+/** The record that Document edit starts from: a renewal of `previousDocumentId`, or a blank one. */
+export function selectNewDocument(
+  state: RootState,
+  id: string,
+  previousDocumentId: string | undefined,
+): Document {
+  const previous = selectRecord(state, 'document', previousDocumentId);
+  return previous
+    ? createRenewal(id, previous, selectToday(state))
+    : createDocument(id, selectDefaultBoatId(state) ?? '');
 }
 
 /** Maps the ID of each renewed document to the document that replaces it. */
@@ -85,14 +99,24 @@ export const selectDocumentCountsByBoatId = createSelector(
   (documents, today): ReadonlyMap<string, DocumentCounts> => {
     const countsByBoatId = new Map<string, DocumentCounts>();
     for (const [boatId, group] of groupByKey(documents, item => item.boatId)) {
-      const expiredCount = group.filter(item => item.expiryDate < today).length;
-      countsByBoatId.set(boatId, {
-        expiredCount,
-        expiresSoonCount: group.length - expiredCount,
-      });
+      countsByBoatId.set(boatId, countUrgentDocuments(group, today));
     }
     return countsByBoatId;
   },
+);
+
+/** Counts the badges of `documents`. */
+export const selectDocumentCounts = createSelector(
+  [
+    (_state: RootState, documents: readonly Document[]) => documents,
+    selectUrgentDocumentIds,
+    selectToday,
+  ],
+  (documents, urgentIds, today): DocumentCounts =>
+    countUrgentDocuments(
+      documents.filter(({id}) => urgentIds.has(id)).filter(hasExpiryDate),
+      today,
+    ),
 );
 
 /** The selected boats' documents that are expired or expire soon, earliest first. */
@@ -130,13 +154,15 @@ export const selectMissingPages = createSelector(
     ),
 );
 
-/** Counts the listed documents that would not open completely without a connection. */
-export const selectUnavailableDocumentCount = createSelector(
+/** The listed documents that would not open completely without a connection. */
+export const selectUnavailableDocumentIds = createSelector(
   [selectListedDocuments, selectMissingPages, selectAttachmentsByOwnerId],
-  (documents, missingPages, pagesByDocumentId): number => {
+  (documents, missingPages, pagesByDocumentId): ReadonlySet<string> => {
     const incompleteIds = new Set(missingPages.map(page => page.ownerId));
-    return documents.filter(
-      ({id}) => incompleteIds.has(id) || !pagesByDocumentId.has(id),
-    ).length;
+    return new Set(
+      documents
+        .map(({id}) => id)
+        .filter(id => incompleteIds.has(id) || !pagesByDocumentId.has(id)),
+    );
   },
 );

@@ -3,12 +3,12 @@ import {getLocalFilePath} from '../../models/local-file';
 import {addLocalFile} from '../../models/record-changes';
 import type {Unsubscribe} from '../../services/subscription';
 import {selectMissingPages} from '../documents/document-selectors';
-import {commitChanges} from '../records/commit-changes';
 import type {AppThunk, RootState, TaskContext} from '../store-types';
 import {selectFileRecord, selectLocalFile} from './file-selectors';
 import {localFilesRemoved} from './local-files-reducer';
 import {startTransferQueue, type TransferOptions} from './transfer-queue';
 import {backoffsReset, selectRequestedFileIds} from './transfers-slice';
+import {tryCommitChanges} from './try-commit-changes';
 
 const selectDownloadablePageIds = createSelector(
   [selectMissingPages],
@@ -58,7 +58,7 @@ export function downloadFile(
     const relativePath = getLocalFilePath(storageNamespace, file);
     await services.fileStorage.storeFile(temporaryUri, relativePath);
     await dispatch(
-      commitChanges([
+      tryCommitChanges([
         addLocalFile({id: fileId, relativePath, uploadState: 'done'}),
       ]),
     );

@@ -1,9 +1,9 @@
 import type {DraftFile} from '../../models/files/file-record';
 import {buildPhotoChanges, MAX_PHOTO_COUNT} from '../../models/photos/photos';
-import {upsertRecord} from '../../models/record-changes';
+import {removeRecord, upsertRecord} from '../../models/record-changes';
 import type {Photo} from '../../models/records';
 import {releaseDraftFile} from '../files/file-cleanup';
-import {commitChanges} from '../records/commit-changes';
+import {tryCommitChanges} from '../files/try-commit-changes';
 import {selectRecord} from '../records/record-selectors';
 import type {AppThunk} from '../store-types';
 import {selectBoatPhotos} from './photo-selectors';
@@ -22,7 +22,7 @@ export function addPhoto(
       }
       const now = services.clock.getNow();
       await dispatch(
-        commitChanges(buildPhotoChanges(boatId, file, photos, now)),
+        tryCommitChanges(buildPhotoChanges(boatId, file, photos, now)),
       );
       return true;
     } finally {
@@ -36,10 +36,14 @@ export function setCoverPhoto(photo: Photo): AppThunk<Promise<void>> {
     const boat = selectRecord(getState(), 'boat', photo.boatId);
     if (boat) {
       await dispatch(
-        commitChanges([
+        tryCommitChanges([
           upsertRecord('boat', {...boat, coverPhotoId: photo.id}),
         ]),
       );
     }
   };
+}
+
+export function deletePhoto(photo: Photo): AppThunk<Promise<void>> {
+  return tryCommitChanges([removeRecord('photo', photo.id)]);
 }

@@ -27,6 +27,7 @@ export const documents = {
     title: 'No documents yet',
     message:
       'Keep insurance, registration and warranties here. They open without a signal.',
+    action: 'Add your first document',
   },
   availability: {
     offlineComplete_one: 'You’re offline. Your document is on this phone.',
@@ -47,10 +48,11 @@ export const documents = {
   renew: 'Renew',
   renewNamed: 'Renew {{title}}',
   viewer: {
-    expiredOn: 'Expired on {{date}}.',
+    expiredAgo_one: 'Expired {{count, number}} day ago.',
+    expiredAgo_other: 'Expired {{count, number}} days ago.',
     expiresToday: 'Expires today.',
-    expiresIn_one: 'Expires in {{count, number}} day, on {{date}}.',
-    expiresIn_other: 'Expires in {{count, number}} days, on {{date}}.',
+    expiresIn_one: 'Expires in {{count, number}} day.',
+    expiresIn_other: 'Expires in {{count, number}} days.',
     renewed: 'This document has been renewed.',
     openRenewal: 'Open new one',
   },
@@ -58,7 +60,8 @@ export const documents = {
     newTitle: 'New document',
     editTitle: 'Edit document',
     renewTitle: 'Renew document',
-    renewHint: 'The old document stays readable, without its badge or alerts.',
+    renewHint:
+      'Add the new paper and check its dates. The old one stays readable, without alerts.',
     type: 'Type',
     issueDate: 'Issued',
     expiryDate: 'Expires',
@@ -66,7 +69,6 @@ export const documents = {
     pagesRequired: 'Add a PDF, a photo or a scan.',
   },
   pages: {
-    title: 'Pages',
     hint: 'PDF, JPEG, PNG or HEIC, up to {{limit, number}} MB each.',
     scan: 'Scan',
     library: 'Photo',

@@ -4,6 +4,8 @@ export const photos = {
   firstIsCover: 'The first one becomes the cover.',
   countOf: '{{number, number}} of {{total, number}}',
   numbered: 'Photo {{number, number}}',
+  photoOf: 'Photo {{number, number}} of {{total, number}}',
+  addedOn: 'Added {{date}}',
   limitReached:
     'A boat can have {{limit, number}} photos. Delete one to add another.',
   cover: 'Cover',

@@ -1,0 +1,96 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {isPdf, type ViewableFile} from '../../../models/files/file-record';
+import type {Size} from '../../../models/files/zoom';
+import {selectCanReachServer} from '../../../store/device/device-slice';
+import {repeatDownload} from '../../../store/files/download-queue';
+import {selectLocalFile} from '../../../store/files/file-selectors';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useServices,
+} from '../../common/app-hooks';
+import {Button} from '../../common/Button';
+import {useFileUri} from '../file-hooks';
+import {DownloadNotice, FileNotice} from './FileNotice';
+import {ZoomableView} from './ZoomableView';
+
+interface FilePageProps {
+  file: ViewableFile;
+  /** Describes an image to screen readers. */
+  label: string;
+  frame: Size;
+  isZoomed: boolean;
+  onZoomedChange: (isZoomed: boolean) => void;
+  onPdfPageChange: (pageNumber: number, pageCount: number) => void;
+}
+
+export function FilePage(props: FilePageProps): ReactElement {
+  const uri = useFileUri(props.file.id);
+  return uri === null ? (
+    <DownloadNotice fileId={props.file.id} />
+  ) : (
+    <LocalFilePage {...props} uri={uri} />
+  );
+}
+
+function LocalFilePage({
+  file,
+  uri,
+  label,
+  onPdfPageChange,
+  ...zoomProps
+}: FilePageProps & {uri: string}): ReactElement {
+  const {views} = useServices();
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  if (isUnreadable) {
+    return <UnreadableNotice fileId={file.id} />;
+  }
+  if (isPdf(file)) {
+    return (
+      <views.PdfView
+        uri={uri}
+        onPageChange={onPdfPageChange}
+        onError={() => setIsUnreadable(true)}
+        style={styles.content}
+      />
+    );
+  }
+  return (
+    <ZoomableView {...zoomProps}>
+      <views.ImageView
+        uri={uri}
+        contentFit="contain"
+        accessibilityLabel={label}
+        onError={() => setIsUnreadable(true)}
+        style={styles.content}
+      />
+    </ZoomableView>
+  );
+}
+
+function UnreadableNotice({fileId}: {fileId: string}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const canDownload = useAppSelector(
+    state =>
+      selectCanReachServer(state) &&
+      selectLocalFile(state, fileId)?.uploadState === 'done',
+  );
+  return (
+    <FileNotice reason="unreadable">
+      {canDownload && (
+        <Button
+          variant="tonal"
+          label={t('files.viewer.downloadAgain')}
+          onPress={() => dispatch(repeatDownload(fileId))}
+        />
+      )}
+    </FileNotice>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1, backgroundColor: 'transparent'},
+});

@@ -1,0 +1,28 @@
+import type {Boat, Document} from '../records';
+import {createSearchFilter, normalizeSearchText} from '../search';
+import {DOCUMENT_TYPES, type DocumentType} from './document-order';
+
+const filterByText = createSearchFilter((document: Document) => [
+  document.title,
+]);
+
+/** Matches the title, the translated type and the boat's name. */
+export function searchDocuments(
+  documents: readonly Document[],
+  query: string,
+  boats: readonly Boat[],
+  getTypeLabel: (type: DocumentType) => string,
+): readonly Document[] {
+  const typeLabels = new Map(
+    DOCUMENT_TYPES.map(type => [type, normalizeSearchText(getTypeLabel(type))]),
+  );
+  const boatNames = new Map(
+    boats.map(boat => [boat.id, normalizeSearchText(boat.name)]),
+  );
+  return filterByText(
+    documents,
+    query,
+    ({type, boatId}) =>
+      `${typeLabels.get(type) ?? ''}\n${boatNames.get(boatId) ?? ''}`,
+  );
+}
