@@ -1,5 +1,4 @@
-// react-native-swiper-flatlist publishes TypeScript source that does not compile
-// with the types of React 19, so tsconfig.json maps it to this declaration.
+// The part of react-native-swiper-flatlist that the app uses. See `paths` in tsconfig.json.
 import type {ReactElement, RefAttributes} from 'react';
 import type {FlatListProps} from 'react-native';
 
