@@ -6,7 +6,9 @@ import (
 	"fmt"
 	"net/mail"
 	"net/netip"
+	"reflect"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -60,7 +62,10 @@ type SMTP struct {
 
 // Parse reads and validates the settings in environment.
 func Parse(environment map[string]string) (Config, error) {
-	cfg, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	cfg, err := env.ParseAsWithOptions[Config](env.Options{
+		Environment: environment,
+		FuncMap:     map[reflect.Type]env.ParserFunc{reflect.TypeFor[[]netip.Prefix](): parseTrustedProxies},
+	})
 	if err != nil {
 		return Config{}, fmt.Errorf("read settings: %w", err)
 	}
@@ -81,4 +86,21 @@ func (c Config) validate() error {
 		return errors.New("DATABASE_MAX_CONNECTIONS, LOGIN_REQUEST_LIMIT_PER_IP and SOCKET_PING_INTERVAL must be positive")
 	}
 	return nil
+}
+
+func parseTrustedProxies(list string) (any, error) {
+	var prefixes []netip.Prefix
+	for entry := range strings.SplitSeq(list, ",") {
+		entry = strings.TrimSpace(entry)
+		if address, err := netip.ParseAddr(entry); err == nil {
+			prefixes = append(prefixes, netip.PrefixFrom(address, address.BitLen()))
+			continue
+		}
+		prefix, err := netip.ParsePrefix(entry)
+		if err != nil {
+			return nil, fmt.Errorf("TRUSTED_PROXIES entry %q is neither an IP address nor a CIDR range", entry)
+		}
+		prefixes = append(prefixes, prefix)
+	}
+	return prefixes, nil
 }

@@ -2,6 +2,7 @@ package files
 
 import (
 	"bufio"
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -53,7 +54,9 @@ func (u *Upload) WriteContent(ctx context.Context, source io.Reader) error {
 	}
 	options := &blob.WriterOptions{ContentType: mimeType, BufferSize: s3PartBytes, MaxConcurrency: 1}
 	if err := u.service.bucket.Upload(ctx, u.content.BlobKey, buffered, options); err != nil {
-		return fmt.Errorf("write blob: %w", err)
+		// A concurrent account deletion removes the partial blob, which fails the write.
+		_, userErr := account.FindUser(u.service.db.WithContext(ctx), u.userID)
+		return cmp.Or(userErr, fmt.Errorf("write blob: %w", err))
 	}
 	sizeBytes := MaxFileBytes + 1 - limited.N
 	if sizeBytes > MaxFileBytes {
