@@ -1,5 +1,7 @@
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {request} from 'react-native-permissions';
 import {readFileText, writeCacheFile} from '../../__tests__/native/test-files';
 import {pickerService} from './picker-service';
 
@@ -7,6 +9,9 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: {
     OPERATION_CANCELED: 'OPERATION_CANCELED',
@@ -55,6 +60,16 @@ describe('images', () => {
     await expect(pickerService.takePhoto()).rejects.toMatchObject({
       code: expectedCode,
     });
+  });
+
+  it('reports a camera that iOS blocks as denied', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+    jest.mocked(request).mockResolvedValueOnce('blocked');
+
+    await expect(pickerService.takePhoto()).rejects.toMatchObject({
+      code: 'cameraDenied',
+    });
+    platform.restore();
   });
 });
 

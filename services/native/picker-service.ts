@@ -6,6 +6,7 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -13,6 +14,7 @@ import {
   type ErrorCode,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import {MAX_FILE_SIZE_BYTES} from '../../models/files/file-record';
 import {FileError, type FileErrorCode} from '../file-error';
 import type {PickedFile, PickerService} from '../picker-service';
@@ -59,16 +61,30 @@ export const pickerService: PickerService = {
       ),
     ),
   takePhoto: () =>
-    runFileOperation(async () =>
-      importImages(
+    runFileOperation(async () => {
+      await requireCameraPermission();
+      return importImages(
         await launchCamera({...IMAGE_OPTIONS, presentationStyle: 'fullScreen'}),
         1,
-      ),
-    ),
+      );
+    }),
   pickDocument: () =>
     runFileOperation(() => pickFile(DOCUMENT_TYPES, MAX_FILE_SIZE_BYTES)),
   pickSpreadsheet: () => runFileOperation(() => pickFile(SPREADSHEET_TYPES)),
 };
+
+/**
+ * On iOS, the image picker shows a black preview instead of reporting a denial.
+ * On Android, the system's camera app takes the photo, with no permission.
+ */
+async function requireCameraPermission(): Promise<void> {
+  if (
+    Platform.OS === 'ios' &&
+    (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED
+  ) {
+    throw new FileError('cameraDenied');
+  }
+}
 
 async function importImages(
   {errorCode, assets = []}: ImagePickerResponse,
