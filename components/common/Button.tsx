@@ -41,8 +41,8 @@ interface ButtonProps {
   onPress: () => void;
   /** The `brand…` variants are for brand-coloured backgrounds. */
   variant?: ButtonVariant;
-  /** A small button is a pill, for use inside rows. */
-  size?: 'large' | 'small';
+  /** Compact buttons fit three across. A small one is a pill, for use inside rows. */
+  size?: 'large' | 'compact' | 'small';
   icon?: LucideIcon;
   /** Replaces `label` for screen readers where the label alone is ambiguous. */
   accessibilityLabel?: string;
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  compact: {flexGrow: 1, borderRadius: RADIUS.button, padding: SPACING.xs},
   small: {
     minHeight: 36,
     borderRadius: RADIUS.pill,

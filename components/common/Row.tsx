@@ -16,7 +16,9 @@ interface RowProps {
   leading?: ReactNode;
   /** A figure or a badge. It moves below the title at large text sizes. */
   trailing?: ReactNode;
-  /** A separate control beside the row, such as a button. */
+  /** Moves `trailing` below the title at every text size. */
+  isTrailingStacked?: boolean;
+  /** A separate control beside the row, or below it at large text sizes. */
   action?: ReactNode;
   hasChevron?: boolean;
   onPress?: () => void;
@@ -30,12 +32,14 @@ export function Row({
   subtitle,
   leading,
   trailing,
+  isTrailingStacked,
   action,
   hasChevron,
   onPress,
   accessibilityLabel,
 }: RowProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const stacksTrailing = hasLargeText || isTrailingStacked;
   const content = (
     <>
       {leading}
@@ -48,11 +52,11 @@ export function Row({
             {subtitle}
           </AppText>
         ) : null}
-        {hasLargeText && trailing ? (
+        {stacksTrailing && trailing ? (
           <View style={styles.stackedTrailing}>{trailing}</View>
         ) : null}
       </View>
-      {!hasLargeText && trailing ? (
+      {!stacksTrailing && trailing ? (
         <View style={styles.trailing}>{trailing}</View>
       ) : null}
       {hasChevron && <Icon icon={ChevronRight} color="textMuted" size={18} />}
@@ -60,7 +64,7 @@ export function Row({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
       {onPress ? (
         <Touchable
           aria-label={accessibilityLabel}
@@ -71,7 +75,9 @@ export function Row({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {action}
+      {action ? (
+        <View style={hasLargeText && styles.stackedAction}>{action}</View>
+      ) : null}
     </View>
   );
 }
@@ -99,6 +105,12 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minHeight: 52,
     paddingVertical: SPACING.md,
+  },
+  wrappingRow: {flexWrap: 'wrap', rowGap: 0},
+  stackedAction: {
+    width: '100%',
+    alignItems: 'flex-end',
+    paddingBottom: SPACING.sm,
   },
   texts: {flex: 1},
   trailing: {maxWidth: '50%', alignItems: 'flex-end'},
