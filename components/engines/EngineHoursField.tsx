@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 import {useWatch, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {parseDecimalInput} from '../../models/decimal-input';
 import {getMakeAndModel} from '../../models/engines/engine-text';
-import {useServices} from '../common/app-hooks';
 import {NumberField, type TextFieldProps} from '../common/form/TextField';
 import {joinDetails} from '../common/join-details';
 import {useHoursFieldNotes, type ReadingContext} from './use-hours-field-notes';
@@ -21,13 +19,11 @@ export function EngineHoursField<Values extends FieldValues>({
   ...fieldProps
 }: EngineHoursFieldProps<Values>): ReactElement {
   const {t} = useTranslation();
-  const {locale} = useServices();
   const text: string | undefined = useWatch({
     control: fieldProps.control,
     name: fieldProps.name,
   });
-  const meterHours = parseDecimalInput(text ?? '', locale.formatTag);
-  const notes = useHoursFieldNotes(meterHours, {engine, date, sourceId});
+  const notes = useHoursFieldNotes(text ?? '', {engine, date, sourceId});
   return (
     <NumberField
       {...fieldProps}

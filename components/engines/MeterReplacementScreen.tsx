@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Replace from 'lucide-react-native/icons/replace';
 import {useState, type ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getCurrentHours} from '../../models/engines/engine-hours';
 import {formatHoursField} from '../../models/engines/hour-meter';
@@ -30,6 +30,7 @@ import {NumberField} from '../common/form/TextField';
 import {useSchemaContext} from '../common/form/use-schema-context';
 import type {ModalScreenProps} from '../routes';
 import {useEngineEditor} from './use-engine-editor';
+import {useHoursFieldNotes} from './use-hours-field-notes';
 
 export function MeterReplacementScreen({
   route,
@@ -62,6 +63,10 @@ export function MeterReplacementScreen({
     },
   });
   const {control} = form;
+  const {warning} = useHoursFieldNotes(
+    useWatch({control, name: 'oldMeterHours'}),
+    {engine, date: today, sourceId: lastReadingId},
+  );
 
   function saveReplacement(fields: MeterReplacementFields): Promise<void> {
     const meterChange = addMeterReplacement(engine, readings, fields);
@@ -96,6 +101,7 @@ export function MeterReplacementScreen({
           name="oldMeterHours"
           label={t('engines.meter.oldMeterHours')}
           hint={t('engines.meter.oldMeterHint')}
+          warning={warning}
           nextField="newMeterHours"
         />
         <NumberField

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {IsoDate} from '../../models/dates';
+import {parseDecimalInput} from '../../models/decimal-input';
 import {
   findHighestReading,
   findPreviousReading,
@@ -15,7 +16,7 @@ import {
 import type {Engine} from '../../models/records';
 import {selectToday} from '../../store/device/device-slice';
 import {selectEngineReadings} from '../../store/engines/engine-selectors';
-import {useAppSelector, useFormatters} from '../common/app-hooks';
+import {useAppSelector, useFormatters, useServices} from '../common/app-hooks';
 import type {FieldNotes} from '../common/form/FieldFrame';
 
 export interface ReadingContext {
@@ -26,12 +27,13 @@ export interface ReadingContext {
   sourceId: string;
 }
 
-/** Returns the hint and the warning of an hours field that shows `meterHours`. */
+/** Returns the hint and the warning of an hours field that holds `text`. */
 export function useHoursFieldNotes(
-  meterHours: number | null,
+  text: string,
   {engine, date, sourceId}: ReadingContext,
 ): FieldNotes {
   const {t} = useTranslation();
+  const {locale} = useServices();
   const formatters = useFormatters();
   const today = useAppSelector(selectToday);
   const readings = useAppSelector(state =>
@@ -50,6 +52,7 @@ export function useHoursFieldNotes(
       ),
     };
   }, [readings, sourceId, date]);
+  const meterHours = parseDecimalInput(text, locale.formatTag);
   const lifetimeHours =
     meterHours === null
       ? null

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {selectToday} from '../../store/device/device-slice';
 import {selectVisibleEngineStatuses} from '../../store/engines/engine-status-selectors';
 import {selectDefaultBoatId} from '../../store/records/boat-selection';
@@ -14,6 +14,8 @@ import {Button} from '../common/Button';
 import {Icon} from '../common/Icon';
 import {formatHoursSummary} from './hours-summary';
 
+const MIN_WIDTH_FOR_ICON = 360;
+
 /** The engine hours of the boats chosen in the switcher, on the header's colour. */
 export function HoursPanel(): ReactElement | null {
   const {t} = useTranslation();
@@ -21,6 +23,7 @@ export function HoursPanel(): ReactElement | null {
   const formatters = useFormatters();
   const styles = useStyles();
   const isStacked = useHasLargeText();
+  const isIconVisible = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
   const today = useAppSelector(selectToday);
   const boatId = useAppSelector(selectDefaultBoatId);
   const statuses = useAppSelector(selectVisibleEngineStatuses);
@@ -48,7 +51,9 @@ export function HoursPanel(): ReactElement | null {
     <View style={styles.panel}>
       <View style={[styles.content, !isStacked && styles.row]}>
         <View style={[styles.row, !isStacked && styles.fill]}>
-          <Icon icon={Gauge} color="onBrandMuted" size={26} />
+          {isIconVisible && (
+            <Icon icon={Gauge} color="onBrandMuted" size={26} />
+          )}
           <View accessible style={styles.fill}>
             {lines.map(({figure, label}, index) => (
               <View key={index} style={styles.line}>
