@@ -1,8 +1,9 @@
 import type {Aliases} from './aliases';
 import type {CsvField} from './columns';
 
-/** A `departure` or `arrival` column holds dates, times or places: its cells decide. */
-export type HeaderName = CsvField | 'departure' | 'arrival';
+/** A field, or a vaguer header that several fields can have. */
+export type HeaderName =
+  CsvField | 'departure' | 'arrival' | 'total' | 'price' | 'hours';
 
 /** The English aliases include LubeLogger's Description, Odometer and FuelConsumed. */
 export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
@@ -47,20 +48,36 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     nl: 'Categorie|Kostensoort|Rubriek',
   },
   amount: {
-    en: 'Amount|Total|Total amount|Amount paid|Sum|Spent|Debit',
-    de: 'Betrag|Summe|Gesamt|Gesamtbetrag|Ausgaben',
-    es: 'Importe|Monto|Importe total',
-    fr: 'Montant|Montant TTC|Somme',
-    it: 'Importo|Totale',
-    nl: 'Bedrag|Totaal',
+    en: 'Amount|Amount paid|Spent|Debit',
+    de: 'Betrag|Ausgaben',
+    es: 'Importe|Monto',
+    fr: 'Montant|Montant TTC',
+    it: 'Importo',
+    nl: 'Bedrag',
   },
   cost: {
-    en: 'Cost|Total cost|Costs|Price',
-    de: 'Kosten|Gesamtkosten|Preis',
-    es: 'Coste|Costo|Precio',
-    fr: 'Coût|Prix',
-    it: 'Costo|Prezzo|Spesa',
-    nl: 'Kosten|Prijs',
+    en: 'Cost|Costs',
+    de: 'Kosten',
+    es: 'Coste|Costo',
+    fr: 'Coût',
+    it: 'Costo|Spesa',
+    nl: 'Kosten',
+  },
+  total: {
+    en: 'Total cost|Total amount|Total price|Total|Sum',
+    de: 'Gesamtkosten|Gesamtbetrag|Gesamtpreis|Summe|Gesamt',
+    es: 'Coste total|Importe total',
+    fr: 'Coût total|Montant total|Somme',
+    it: 'Costo totale|Totale',
+    nl: 'Totaalbedrag|Totaal',
+  },
+  price: {
+    en: 'Price',
+    de: 'Preis',
+    es: 'Precio',
+    fr: 'Prix',
+    it: 'Prezzo',
+    nl: 'Prijs',
   },
   currency: {
     en: 'Currency|Currency code|Curr|Ccy',
@@ -79,12 +96,20 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     nl: 'Motor',
   },
   engineHours: {
-    en: 'Engine hours|Engine hrs|Eng hours|Eng hrs|Motor hours|Hour meter|Meter reading|Odometer|Hours|Hrs',
-    de: 'Motorstunden|Betriebsstunden|Zählerstand|Stunden|Std',
-    es: 'Horas de motor|Horas del motor|Horas motor|Horómetro|Horas',
-    fr: 'Heures moteur|Heures de moteur|Heures du moteur|Horamètre|Compteur|Heures',
-    it: 'Ore motore|Ore del motore|Ore di moto|Contaore|Ore',
-    nl: 'Motoruren|Draaiuren|Urenstand|Uren',
+    en: 'Engine hours|Engine hrs|Eng hours|Eng hrs|Motor hours|Hour meter|Meter reading|Odometer',
+    de: 'Motorstunden|Betriebsstunden|Zählerstand',
+    es: 'Horas de motor|Horas del motor|Horas motor|Horómetro',
+    fr: 'Heures moteur|Heures de moteur|Heures du moteur|Horamètre|Compteur',
+    it: 'Ore motore|Ore del motore|Ore di moto|Contaore',
+    nl: 'Motoruren|Draaiuren|Urenstand',
+  },
+  hours: {
+    en: 'Hours|Hrs',
+    de: 'Stunden|Std',
+    es: 'Horas',
+    fr: 'Heures',
+    it: 'Ore',
+    nl: 'Uren',
   },
   notes: {
     en: 'Notes|Note|Comments|Comment|Remarks|Remark|Details|Memo',

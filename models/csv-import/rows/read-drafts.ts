@@ -1,0 +1,164 @@
+import type {CsvRecordType} from '../../csv/columns';
+import {CATEGORY_ALIASES, KIND_ALIASES} from '../../csv/value-aliases';
+import {DEFAULT_LEAD_DAYS} from '../../maintenance/reminder-state';
+import type {
+  DraftByType,
+  ExpenseDraft,
+  HoursDraft,
+  ReminderDraft,
+  ServiceDraft,
+  TripDraft,
+} from '../drafts';
+import {CsvRowError} from '../import-errors';
+import {createAliasLookup} from '../tokens';
+import {readDate, readTripTimes} from './date-fields';
+import {readMoney} from './money-fields';
+import {
+  readCount,
+  readFuelLitres,
+  readHours,
+  readPosition,
+} from './quantity-fields';
+import {
+  addAdjustment,
+  findColumn,
+  listColumns,
+  requireCell,
+  type RowContext,
+} from './row-context';
+import type {Column} from './table-context';
+import {
+  keepCellInNotes,
+  readEnum,
+  readNotes,
+  readText,
+  readTitle,
+} from './text-fields';
+
+const REPEAT_MONTHS_LIMITS = {maximum: 600};
+const LEAD_DAYS_LIMITS = {maximum: 60};
+
+const findCategory = createAliasLookup(CATEGORY_ALIASES);
+const findKind = createAliasLookup(KIND_ALIASES);
+
+export const DRAFT_READERS: {
+  [Type in CsvRecordType]: (row: RowContext) => DraftByType[Type];
+} = {
+  service: readService,
+  expense: readExpense,
+  trip: readTrip,
+  reminder: readReminder,
+};
+
+function readName(row: RowContext, field: 'boat' | 'engine'): string | null {
+  return readText(row, findColumn(row, field));
+}
+
+/** The nth engine column names the engine of the nth hours column. Without one, its header does. */
+function readEngineHours(row: RowContext): (HoursDraft & {column: Column})[] {
+  const engineColumns = listColumns(row, 'engine');
+  return listColumns(row, 'engineHours').flatMap((column, index) => {
+    const hours = readHours(row, column);
+    const engineName = readText(row, engineColumns[index]) ?? column.engineName;
+    return hours === null ? [] : [{engineName, hours, column}];
+  });
+}
+
+function readService(row: RowContext): ServiceDraft {
+  const date = requireCell(readDate(row, 'date'), row, 'date');
+  const title = requireCell(readTitle(row, 'title'), row, 'title');
+  const {cents, currency} = readMoney(row, 'cost');
+  const [reading, ...otherReadings] = readEngineHours(row);
+  for (const {column} of otherReadings) {
+    addAdjustment(row, 'hoursInNotes');
+    keepCellInNotes(row, column);
+  }
+  return {
+    boatName: readName(row, 'boat'),
+    engineName: reading?.engineName ?? readName(row, 'engine'),
+    date,
+    title,
+    kind: readEnum(row, 'kind', findKind, 'unknownKind') ?? 'routine',
+    costCents: cents,
+    currency,
+    engineHours: reading?.hours ?? null,
+    notes: readNotes(row),
+  };
+}
+
+function readExpense(row: RowContext): ExpenseDraft {
+  const date = requireCell(readDate(row, 'date'), row, 'date');
+  const {cents, currency} = readMoney(row, 'amount');
+  if (cents === 0) {
+    throw new CsvRowError('zeroAmount', findColumn(row, 'amount'));
+  }
+  return {
+    boatName: readName(row, 'boat'),
+    date,
+    amountCents: requireCell(cents, row, 'amount'),
+    currency,
+    category:
+      readEnum(row, 'category', findCategory, 'unknownCategory') ??
+      (row.table.isFuelLog ? 'fuel' : 'other'),
+    notes: readNotes(row),
+  };
+}
+
+function readTrip(row: RowContext): TripDraft {
+  const {startAt, endAt} = readTripTimes(row);
+  const start = readPosition(row, 'startLat', 'startLng');
+  const end = readPosition(row, 'endLat', 'endLng');
+  const {cents, currency} = readMoney(row, 'fuelCost');
+  return {
+    boatName: readName(row, 'boat'),
+    startAt,
+    endAt,
+    fromName: findColumn(row, 'fromName')
+      ? requireCell(readTitle(row, 'fromName'), row, 'fromName')
+      : (row.table.options.defaultFromName ?? '—'),
+    toName: readTitle(row, 'toName'),
+    startLat: start?.latitude ?? null,
+    startLng: start?.longitude ?? null,
+    endLat: end?.latitude ?? null,
+    endLng: end?.longitude ?? null,
+    fuelUsed: readFuelLitres(row),
+    fuelCostCents: cents,
+    currency,
+    engineHours: readEngineHours(row).map(({engineName, hours}) => ({
+      engineName,
+      hours,
+    })),
+    notes: readNotes(row),
+  };
+}
+
+function readReminder(row: RowContext): ReminderDraft {
+  const title = requireCell(readTitle(row, 'title'), row, 'title');
+  const dueDate = readDate(row, 'dueDate');
+  const dueHours = readHours(row, findColumn(row, 'dueHours'));
+  if (dueDate === null && dueHours === null) {
+    throw new CsvRowError('missingDue');
+  }
+  // An interval of 0 means that the reminder does not repeat.
+  const repeatMonths =
+    readCount(row, 'repeatMonths', REPEAT_MONTHS_LIMITS.maximum) || null;
+  const repeatHours = readHours(row, findColumn(row, 'repeatHours')) || null;
+  if (
+    (repeatMonths && dueDate === null) ||
+    (repeatHours && dueHours === null)
+  ) {
+    throw new CsvRowError('repeatWithoutDue');
+  }
+  return {
+    boatName: readName(row, 'boat'),
+    engineName: readName(row, 'engine'),
+    title,
+    dueDate,
+    dueHours,
+    repeatMonths,
+    repeatHours,
+    leadDays:
+      readCount(row, 'leadDays', LEAD_DAYS_LIMITS.maximum) ?? DEFAULT_LEAD_DAYS,
+    completedDate: readDate(row, 'completedDate'),
+  };
+}

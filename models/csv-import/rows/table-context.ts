@@ -1,0 +1,126 @@
+import {groupByKey} from '../../collections';
+import type {CsvField} from '../../csv/columns';
+import {getLocaleDecimalMark, type DecimalMark} from '../../csv/decimal-mark';
+import {isCurrencyToken} from '../cells/currency-tokens';
+import {getLocaleDateOrder, type DateOrder} from '../cells/date-cell';
+import {findHeaderUnitFactor} from '../cells/unit-tokens';
+import {
+  collectDateEvidence,
+  collectDecimalEvidence,
+  decideFormats,
+  type FormatAmbiguity,
+} from '../column-formats';
+import type {ColumnMapping} from '../column-mapping';
+import {findEngineSide, getHeaderEngineName} from '../engine-names';
+import {DATE_FIELDS, isNumberField, UNITS_BY_FIELD} from '../field-kinds';
+import type {CsvImportOptions} from '../import-options';
+import {listColumnCells, type CsvTable} from '../read-table';
+import {getMatchKey, splitTokens} from '../tokens';
+
+/** A mapped column, with what its header and cells say about its format. */
+export interface Column {
+  index: number;
+  field: CsvField;
+  header: string;
+  dateOrder: DateOrder;
+  decimalMark: DecimalMark;
+  currencyTokens: readonly string[];
+  unitFactor: number | undefined;
+  engineName: string | null;
+}
+
+export interface CurrencyAmbiguity {
+  candidates: readonly string[];
+  /** Null until the user chooses, unless the default currency is a candidate. */
+  currency: string | null;
+}
+
+/** What the file leaves open. Each entry has its answer in `FormatChoices`. */
+export interface Ambiguities {
+  dateOrder: FormatAmbiguity<DateOrder> | null;
+  decimalMark: FormatAmbiguity<DecimalMark> | null;
+  currencyBySymbol: Map<string, CurrencyAmbiguity>;
+  hasNegativeAmounts: boolean;
+  hasUnitlessFuel: boolean;
+}
+
+export interface TableContext {
+  options: CsvImportOptions;
+  columnsByField: ReadonlyMap<CsvField, readonly Column[]>;
+  /** LubeLogger writes 0 for a cost or a reading that was never entered. */
+  isZeroBlank: boolean;
+  /** Every row is a fuel purchase. */
+  isFuelLog: boolean;
+  /** Reading the rows adds to it. */
+  ambiguities: Ambiguities;
+}
+
+export function createTableContext(
+  table: CsvTable,
+  mapping: ColumnMapping,
+  options: CsvImportOptions,
+): TableContext {
+  const mappedColumns = table.headers.flatMap((header, index) => {
+    const field = mapping[index];
+    return field ? [{index, field, header}] : [];
+  });
+  const dateOrders = decideFormats(
+    new Map(
+      mappedColumns
+        .filter(({field}) => DATE_FIELDS.includes(field))
+        .map(({index, header}) => [
+          index,
+          collectDateEvidence(listColumnCells(table, index), header),
+        ]),
+    ),
+    getLocaleDateOrder(options.locale),
+    options.dateOrder,
+  );
+  const decimalMarks = decideFormats(
+    new Map(
+      mappedColumns
+        .filter(({field}) => isNumberField(field))
+        .map(({index}) => [
+          index,
+          collectDecimalEvidence(listColumnCells(table, index)),
+        ]),
+    ),
+    getLocaleDecimalMark(options.locale),
+    options.decimalMark,
+  );
+
+  const hoursColumnCount = mapping.filter(
+    field => field === 'engineHours',
+  ).length;
+  const columns = mappedColumns.map(({index, field, header}): Column => {
+    const headerTokens = splitTokens(header);
+    const units = UNITS_BY_FIELD[field];
+    const namesEngine =
+      hoursColumnCount > 1 || findEngineSide(header) !== undefined;
+    return {
+      index,
+      field,
+      header,
+      dateOrder: dateOrders.formatByColumnIndex.get(index) ?? 'dayFirst',
+      decimalMark: decimalMarks.formatByColumnIndex.get(index) ?? '.',
+      currencyTokens: headerTokens.filter(isCurrencyToken),
+      unitFactor: units && findHeaderUnitFactor(headerTokens, units),
+      engineName: namesEngine ? getHeaderEngineName(header) : null,
+    };
+  });
+
+  const headerKeys = table.headers.map(getMatchKey);
+  return {
+    options,
+    columnsByField: groupByKey(columns, column => column.field),
+    isZeroBlank: headerKeys.includes('odometer'),
+    isFuelLog: headerKeys.includes('fuelconsumed'),
+    ambiguities: {
+      dateOrder: dateOrders.ambiguity,
+      decimalMark: decimalMarks.ambiguity,
+      currencyBySymbol: new Map(),
+      hasNegativeAmounts: false,
+      hasUnitlessFuel: false,
+    },
+  };
+}
