@@ -3,6 +3,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {capitalizeText} from '../../models/formatters';
 import type {Document} from '../../models/records';
 import {
   selectExpiryStatus,
@@ -64,7 +65,7 @@ export const DocumentRow = memo(function ({
         titleColor={isRenewed ? 'textMuted' : 'text'}
         subtitle={joinDetails(
           boatName,
-          validityText,
+          boatName ? validityText : capitalizeText(validityText),
           isRenewed && t('documents.validity.renewed'),
         )}
         trailing={

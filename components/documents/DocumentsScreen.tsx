@@ -5,6 +5,7 @@ import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {searchDocuments} from '../../models/documents/document-search';
 import {selectListedDocuments} from '../../store/documents/document-selectors';
+import {selectBoatSearchTexts} from '../../store/records/boat-search';
 import {selectBoats} from '../../store/records/boat-selection';
 import {useAppSelector} from '../common/app-hooks';
 import {BoatSwitcher} from '../common/BoatSwitcher';
@@ -22,16 +23,17 @@ import {DocumentTotals} from './DocumentTotals';
 export function DocumentsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const boats = useAppSelector(selectBoats);
+  const hasBoats = useAppSelector(state => selectBoats(state).length > 0);
+  const boatSearchTexts = useAppSelector(selectBoatSearchTexts);
   const documents = useAppSelector(selectListedDocuments);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matchingDocuments = useMemo(
     () =>
-      searchDocuments(documents, deferredQuery, boats, type =>
+      searchDocuments(documents, deferredQuery, boatSearchTexts, type =>
         t(`documents.types.${type}`),
       ),
-    [boats, deferredQuery, documents, t],
+    [boatSearchTexts, deferredQuery, documents, t],
   );
 
   function addDocument(): void {
@@ -39,7 +41,7 @@ export function DocumentsScreen(): ReactElement {
   }
 
   function renderEmptyState(): ReactElement {
-    if (boats.length === 0) {
+    if (!hasBoats) {
       return <NoBoatState message={t('documents.noBoat')} />;
     }
     if (documents.length > 0) {
@@ -59,7 +61,7 @@ export function DocumentsScreen(): ReactElement {
     <Screen
       title={t('common.tabs.documents')}
       headerRight={
-        boats.length > 0 && (
+        hasBoats && (
           <HeaderButton
             icon={Plus}
             label={t('documents.add')}

@@ -6,10 +6,7 @@ import {
   testDisplayVariants,
 } from '../support';
 import {buildPdfFile, chooseFiles} from '../support/choose-files';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
+import {getButton} from '../support/get-button';
 
 async function openDocumentsTab(page: Page) {
   await page.getByRole('tab').nth(2).click();

@@ -1,4 +1,4 @@
-import type {Boat, Document} from '../records';
+import type {Document} from '../records';
 import {createSearchFilter, normalizeSearchText} from '../search';
 import {DOCUMENT_TYPES, type DocumentType} from './document-order';
 
@@ -10,19 +10,16 @@ const filterByText = createSearchFilter((document: Document) => [
 export function searchDocuments(
   documents: readonly Document[],
   query: string,
-  boats: readonly Boat[],
+  boatSearchTexts: ReadonlyMap<string, string>,
   getTypeLabel: (type: DocumentType) => string,
 ): readonly Document[] {
   const typeLabels = new Map(
     DOCUMENT_TYPES.map(type => [type, normalizeSearchText(getTypeLabel(type))]),
   );
-  const boatNames = new Map(
-    boats.map(boat => [boat.id, normalizeSearchText(boat.name)]),
-  );
   return filterByText(
     documents,
     query,
     ({type, boatId}) =>
-      `${typeLabels.get(type) ?? ''}\n${boatNames.get(boatId) ?? ''}`,
+      `${typeLabels.get(type) ?? ''}\n${boatSearchTexts.get(boatId) ?? ''}`,
   );
 }

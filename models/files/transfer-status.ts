@@ -38,6 +38,7 @@ export function combineUploadStatuses(
 ): UploadStatus {
   return (
     statuses.find(status => status.state === 'uploading') ??
+    statuses.find(canRetryUpload) ??
     statuses.find(status => status.state === 'failed') ??
     statuses.find(status => status.state === 'queued') ?? {state: 'done'}
   );

@@ -37,11 +37,10 @@ export function FilePager({
   const dispatch = useAppDispatch();
   const {width} = useWindowDimensions();
   const swiperRef = useRef<SwiperFlatList>(null);
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState<number>();
   const [zoomedFileId, setZoomedFileId] = useState<string | null>(null);
   const [pdfLabels, setPdfLabels] = useState<Record<string, string>>({});
   const fileId = files[index]?.id;
-  const frame = {width, height};
   const positionText = joinDetails(
     files.length > 1 && getLabel(index),
     fileId && pdfLabels[fileId],
@@ -78,11 +77,11 @@ export function FilePager({
     index: fileIndex,
   }: ListRenderItemInfo<ViewableFile>): ReactElement {
     return (
-      <View aria-hidden={fileIndex !== index} style={frame}>
+      <View aria-hidden={fileIndex !== index} style={{width, height}}>
         <FilePage
           file={file}
           label={getLabel(fileIndex)}
-          frame={frame}
+          frame={{width, height: height ?? 0}}
           isZoomed={file.id === zoomedFileId}
           onZoomedChange={isZoomed =>
             setZoomedFileId(isZoomed ? file.id : null)
