@@ -47,7 +47,7 @@ export function PageCard({
             title: file.fileName ?? pageName,
           })
         }>
-        <FileThumbnail file={file} iconSize={36} style={styles.thumbnail} />
+        <FileThumbnail file={file} iconSize={32} style={styles.thumbnail} />
         {isPdf(file) && <PdfCaption file={file} />}
       </Touchable>
       <Touchable
@@ -108,14 +108,14 @@ function PdfCaption({file}: {file: AttachmentFile}): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: {width: 124},
+  card: {width: 104},
   // The padding lifts the icon above a PDF's caption.
-  thumbnail: {height: 164, paddingBottom: 44},
+  thumbnail: {height: 144, paddingBottom: 44},
   caption: {
     position: 'absolute',
     left: SPACING.sm,
     right: SPACING.sm,
-    top: 86,
+    top: 76,
   },
   removeTarget: {
     position: 'absolute',

@@ -110,6 +110,7 @@ export function FilePager({
         renderItem={renderPage}
         disableGesture={files.length === 1 || zoomedFileId === fileId}
         windowSize={3}
+        tabIndex={0}
         onScroll={handleScroll}
         scrollEventThrottle={16}
       />
