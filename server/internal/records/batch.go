@@ -59,15 +59,17 @@ func (b *batch) applyDelete(c change) openapi.PushResult {
 func (b *batch) applyWrite(c change) openapi.PushResult {
 	stored, isStored := b.headers[c.ID]
 	isRecordDeleted := stored.IsDeleted || b.isBoatDeleted(stored.BoatID)
+	// The client moved the record while offline, and has since pulled the tombstone of its old boat's cascade.
+	isRevival := stored.IsDeleted && c.BaseRevision == stored.Revision && c.BoatID != stored.BoatID
 	switch {
 	// This case comes first because a stale change can name a deleted boat that the record has since left.
 	case isStored && !isRecordDeleted && stored.Revision != c.BaseRevision:
 		return b.buildResult(c, openapi.PushResultStatusConflict)
-	case isRecordDeleted || b.isBoatDeleted(c.BoatID):
+	case (isRecordDeleted && !isRevival) || b.isBoatDeleted(c.BoatID):
 		// The new revision puts the tombstone in the client's next pull, wherever its cursor is.
 		b.writeTombstone(c)
 		return b.buildResult(c, openapi.PushResultStatusConflict)
-	case !isStored && b.state.LiveRecordCount >= MaxLiveRecordCount:
+	case (!isStored || isRevival) && b.state.LiveRecordCount >= MaxLiveRecordCount:
 		return b.rejectChange(c, errRecordLimitReached)
 	default:
 		b.writeRecord(c)
@@ -80,7 +82,11 @@ func (b *batch) isBoatDeleted(boatID uuid.UUID) bool {
 	return boat.Type == openapi.RecordTypeBoat && boat.IsDeleted
 }
 
+// writeTombstone keeps the stored boat, from which the app tells a cascade from a direct delete.
 func (b *batch) writeTombstone(c change) {
+	if stored, isStored := b.headers[c.ID]; isStored {
+		c.BoatID = stored.BoatID
+	}
 	c.Data = nil
 	b.writeRecord(c)
 	b.deletedIDs = append(b.deletedIDs, c.ID)
