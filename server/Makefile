@@ -1,12 +1,16 @@
 TOOL := go tool -modfile=tools/go.mod
+BENCHMARK ?= .
 
-.PHONY: build test lint format generate
+.PHONY: build test benchmark lint format generate
 
 build:
 	CGO_ENABLED=0 go build -trimpath -o build/hullkeep ./cmd/hullkeep
 
 test:
 	go test -race ./...
+
+benchmark:
+	go test ./benchmarks -bench $(BENCHMARK) -benchtime 1x
 
 lint:
 	$(TOOL) golangci-lint run
