@@ -29,5 +29,7 @@ linters:
 formatters:
   enable: [gofumpt, goimports]
   settings:
+    gofumpt:
+      module-path: hullkeep/server
     goimports:
       local-prefixes: [hullkeep/server]

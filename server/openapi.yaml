@@ -359,7 +359,7 @@ components:
       type: object
       nullable: true
       additionalProperties: true
-      description: The record, valid for the schema of its type, or null for a deleted record. Unknown fields are kept.
+      description: The record, valid for the schema of its type, or null for a deleted record. Unknown fields are kept, such as the `editCounts` by which the app merges edits.
       x-go-type: jsontext.Value
       x-go-type-import: {path: github.com/go-json-experiment/json/jsontext}
       x-go-type-skip-optional-pointer: true
@@ -374,15 +374,7 @@ components:
         data: {$ref: '#/components/schemas/RecordData'}
     RecordPage:
       type: object
-      required:
-        [
-          records,
-          cursorRevision,
-          hasMore,
-          syncEpoch,
-          restoredRevision,
-          latestRevision,
-        ]
+      required: [records, cursorRevision, hasMore, syncEpoch, latestRevision]
       properties:
         records:
           type: array
@@ -390,7 +382,6 @@ components:
         cursorRevision: {$ref: '#/components/schemas/Revision'}
         hasMore: {type: boolean}
         syncEpoch: {$ref: '#/components/schemas/Id'}
-        restoredRevision: {$ref: '#/components/schemas/Revision'}
         latestRevision: {$ref: '#/components/schemas/Revision'}
     PushedChange:
       type: object

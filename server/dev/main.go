@@ -42,6 +42,8 @@ func runServer(ctx context.Context, isEphemeral bool) (err error) {
 		}
 		defer func() { err = errors.Join(err, storage.Close()) }()
 		maps.Copy(environment, storage.Environment())
+		// Ctrl-C also stops the private Redis server, whose clients would then log errors.
+		context.AfterFunc(ctx, func() { slog.SetDefault(slog.New(slog.DiscardHandler)) })
 	} else if err := sandbox.EnsureDatabase(ctx, environment["DATABASE_URL"]); err != nil {
 		return err
 	}

@@ -107,10 +107,7 @@ func TestAccountDeletedDuringUploadLeavesNoBlob(t *testing.T) {
 	server := newParallelServer(t)
 	client := server.SignInNewUser()
 
-	response := interruptUpload(t, server, client, testserver.BuildUpload(testserver.BuildPDF(1<<20)), func() {
-		deleteAccount(client)
-		server.WaitUntil(func() bool { return server.CountBlobs() == 0 })
-	})
+	response := interruptUpload(t, server, client, testserver.BuildUpload(testserver.BuildPDF(1<<20)), func() { deleteAccount(client) })
 
 	response.RequireError(http.StatusUnauthorized, "account_deleted")
 	server.WaitForBlobDeletions()

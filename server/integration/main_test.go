@@ -59,7 +59,7 @@ func interruptUpload(t *testing.T, server *testserver.Server, client *testserver
 
 	_, err := io.CopyN(writer, body, request.ContentLength/2)
 	require.NoError(t, err)
-	server.WaitUntil(func() bool { return server.CountBlobs() == 1 })
+	server.WaitUntil(func() bool { return server.CountRows("blob_deletions") == 1 })
 	interruption()
 	_, err = io.Copy(writer, body)
 	writer.CloseWithError(err)

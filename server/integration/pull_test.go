@@ -18,7 +18,7 @@ func TestPullOfNewAccountIsEmpty(t *testing.T) {
 	client := newParallelServer(t).SignInNewUser()
 	expected := object{
 		"records": []any{}, "cursorRevision": 0, "hasMore": false,
-		"syncEpoch": client.SyncEpoch, "restoredRevision": 0, "latestRevision": 0,
+		"syncEpoch": client.SyncEpoch, "latestRevision": 0,
 	}
 
 	assert.JSONEq(t, testserver.EncodeJSON(t, expected), string(client.Get("/records").Body))
@@ -109,16 +109,13 @@ func TestPullSkipsNoRecordOfParallelPushes(t *testing.T) {
 	assert.Equal(t, writerCount*pushCount, pulledCount)
 }
 
-func TestStartSyncEpochCommandMarksRestoredRevision(t *testing.T) {
+func TestStartSyncEpochCommandChangesEpoch(t *testing.T) {
 	server := newParallelServer(t)
 	client := server.SignInNewUser()
-	client.PushChanges(testserver.BuildExpenses(uuid.New(), 3)...)
 	server.Settings = map[string]string{"DATABASE_URL": server.DatabaseURL}
 
 	output, err := server.BuildCommand("start-sync-epoch").CombinedOutput()
 
 	require.NoError(t, err, string(output))
-	page := client.PullPage(0)
-	assert.NotEqual(t, client.SyncEpoch, page.SyncEpoch)
-	assert.EqualValues(t, 3, page.RestoredRevision)
+	assert.NotEqual(t, client.SyncEpoch, client.PullPage(0).SyncEpoch)
 }

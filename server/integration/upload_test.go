@@ -152,11 +152,12 @@ func TestTruncatedFormIsRefused(t *testing.T) {
 	}
 }
 
-func TestPartialBlobOfKilledUploadIsDeleted(t *testing.T) {
+func TestBlobOfUploadKilledBeforeCommitIsDeleted(t *testing.T) {
 	t.Parallel()
 	backend := testserver.NewBackend(t)
 	process := backend.StartProcess()
-	interruptUpload(t, process.Server, process.SignInNewUser(), testserver.BuildUpload(testserver.BuildPDF(1<<20)), process.Stop)
+	killDuringRequest(t, process, process.SignInNewUser().NewUploadRequest(testserver.BuildUpload(smallPDF)), "files")
+	require.Equal(t, 1, backend.CountBlobs())
 
 	backend.ExecuteSQL("UPDATE blob_deletions SET due_at = due_at - interval '3 hours'")
 	backend.StartServer()

@@ -2,7 +2,6 @@
 ALTER TABLE users
   ADD COLUMN sync_epoch uuid NOT NULL DEFAULT gen_random_uuid(),
   ADD COLUMN revision bigint NOT NULL DEFAULT 0,
-  ADD COLUMN restored_revision bigint NOT NULL DEFAULT 0,
   ADD COLUMN live_record_count integer NOT NULL DEFAULT 0,
   ADD COLUMN tombstone_count integer NOT NULL DEFAULT 0;
 
@@ -26,6 +25,5 @@ DROP TABLE records;
 ALTER TABLE users
   DROP COLUMN sync_epoch,
   DROP COLUMN revision,
-  DROP COLUMN restored_revision,
   DROP COLUMN live_record_count,
   DROP COLUMN tombstone_count;

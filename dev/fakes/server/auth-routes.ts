@@ -133,7 +133,6 @@ function createUser(
     user,
     revision: 0,
     syncEpoch: generateId(),
-    restoredRevision: 0,
   });
   return user;
 }

@@ -27,6 +27,5 @@ export function restoreBackup(
   database.accountsByUserId.set(account.user.id, {
     ...account,
     syncEpoch: generateId(),
-    restoredRevision: account.revision,
   });
 }

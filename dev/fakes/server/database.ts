@@ -7,7 +7,6 @@ export interface AccountRow {
   user: ApiSchemas['User'];
   revision: number;
   syncEpoch: string;
-  restoredRevision: number;
 }
 
 export interface TokenRow {

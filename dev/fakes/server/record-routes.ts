@@ -26,7 +26,6 @@ export function pullRecords(
     cursorRevision: page.at(-1)?.revision ?? sinceRevision,
     hasMore: newerRecords.length > limit,
     syncEpoch: account.syncEpoch,
-    restoredRevision: account.restoredRevision,
     latestRevision: account.revision,
   };
 }

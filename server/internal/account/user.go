@@ -34,11 +34,10 @@ type User struct {
 
 // SyncState summarizes a user's records, and changes only under the lock of LockUser.
 type SyncState struct {
-	Epoch            uuid.UUID `gorm:"column:sync_epoch"`
-	Revision         int64
-	RestoredRevision int64
-	LiveRecordCount  int
-	TombstoneCount   int
+	Epoch           uuid.UUID `gorm:"column:sync_epoch"`
+	Revision        int64
+	LiveRecordCount int
+	TombstoneCount  int
 }
 
 type deletedUser struct {

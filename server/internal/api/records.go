@@ -2,6 +2,7 @@ package api
 
 import (
 	"fmt"
+	"io"
 
 	"github.com/gofiber/fiber/v2"
 
@@ -27,7 +28,27 @@ func (h *handler) PullRecords(c *fiber.Ctx, params openapi.PullRecordsParams) er
 	if err != nil {
 		return err
 	}
-	return c.JSON(page)
+	c.Type("json")
+	return writeRecordPage(c, page)
+}
+
+// writeRecordPage copies each record's data, which its push validated. The JSON encoder
+// would parse it again, which takes more than half of a pull's CPU time.
+func writeRecordPage(writer io.Writer, page openapi.RecordPage) error {
+	fmt.Fprintf(writer, `{"syncEpoch":"%s","cursorRevision":%d,"latestRevision":%d,"hasMore":%t,"records":[`,
+		page.SyncEpoch, page.CursorRevision, page.LatestRevision, page.HasMore)
+	separator := ""
+	for _, record := range page.Records {
+		data := []byte(record.Data)
+		if data == nil {
+			data = []byte("null")
+		}
+		fmt.Fprintf(writer, `%s{"type":"%s","id":"%s","boatId":"%s","revision":%d,"data":%s}`,
+			separator, record.Type, record.ID, record.BoatID, record.Revision, data)
+		separator = ","
+	}
+	_, err := io.WriteString(writer, "]}")
+	return err
 }
 
 func (h *handler) PushRecords(c *fiber.Ctx) error {

@@ -3,14 +3,12 @@ package app
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"net"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
-	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
 	"hullkeep/server/internal/account"
@@ -88,21 +86,6 @@ func Run(ctx context.Context, cfg config.Config, onListen func(address net.Addr)
 		return nil
 	})
 	return group.Wait()
-}
-
-func openRedis(ctx context.Context, redisURL string) (*redis.Client, error) {
-	options, err := redis.ParseURL(redisURL)
-	if err != nil {
-		// The parser's error can quote the password.
-		return nil, errors.New("REDIS_URL is not a valid Redis URL")
-	}
-	options.ContextTimeoutEnabled = true
-	client := redis.NewClient(options)
-	if err := client.Ping(ctx).Err(); err != nil {
-		client.Close()
-		return nil, fmt.Errorf("connect to Redis at %s (REDIS_URL): %w", options.Addr, err)
-	}
-	return client, nil
 }
 
 func serveHTTP(ctx context.Context, server *fiber.App, listener net.Listener) error {

@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
@@ -85,4 +86,13 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 // NewArray wraps elements as one array parameter; GORM expands a bare slice into one parameter an element.
 func NewArray[T any](elements []T) pgtype.Array[T] {
 	return pgtype.Array[T]{Elements: elements, Dims: pgtype.FlatArray[T](elements).Dimensions(), Valid: true}
+}
+
+// NewUUIDArray is NewArray for UUIDs. pgx copies a [16]byte, but formats and parses a uuid.UUID.
+func NewUUIDArray(ids []uuid.UUID) pgtype.Array[[16]byte] {
+	elements := make([][16]byte, len(ids))
+	for index, id := range ids {
+		elements[index] = id
+	}
+	return NewArray(elements)
 }

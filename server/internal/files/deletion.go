@@ -36,7 +36,7 @@ func DeleteRecordFiles(tx *gorm.DB, userID uuid.UUID, recordIDs []uuid.UUID) (in
 	if len(recordIDs) == 0 {
 		return 0, nil
 	}
-	ids := database.NewArray(recordIDs)
+	ids := database.NewUUIDArray(recordIDs)
 	result := tx.Exec(`
 		WITH deleted_files AS (
 			DELETE FROM files

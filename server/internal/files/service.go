@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
 	"gocloud.dev/gcerrors"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"hullkeep/server/internal/account"
@@ -57,14 +58,15 @@ type file struct {
 
 // Service stores, serves and deletes files.
 type Service struct {
-	db     *gorm.DB
-	bucket *blob.Bucket
-	queue  *jobs.Queue
+	db          *gorm.DB
+	bucket      *blob.Bucket
+	queue       *jobs.Queue
+	blobWriters *semaphore.Weighted
 }
 
 // NewService returns a Service that keeps metadata in db and content in bucket.
 func NewService(db *gorm.DB, bucket *blob.Bucket, queue *jobs.Queue) *Service {
-	return &Service{db: db, bucket: bucket, queue: queue}
+	return &Service{db: db, bucket: bucket, queue: queue, blobWriters: semaphore.NewWeighted(maxBlobWriterCount)}
 }
 
 // OpenFile returns a reader that outlives ctx and that the caller closes.

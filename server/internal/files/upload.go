@@ -2,12 +2,12 @@ package files
 
 import (
 	"bufio"
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
 	"io"
 	"log/slog"
+	"os"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,8 +22,9 @@ const (
 	// TransferTimeout bounds one upload or download; it lets 20 MB pass at 6 KB/s.
 	TransferTimeout = time.Hour
 
-	// s3PartBytes is the smallest part size that S3 accepts.
-	s3PartBytes = 5 << 20
+	// maxBlobWriterCount bounds memory, because the S3 client buffers most of each file.
+	maxBlobWriterCount = 4
+	blobWriteTimeout   = 2 * time.Minute
 )
 
 // Upload is a blob that is deleted unless Commit links it to a record.
@@ -44,26 +45,32 @@ func (s *Service) BeginUpload(ctx context.Context, userID uuid.UUID) (*Upload, e
 	return &Upload{service: s, userID: userID, content: Content{BlobKey: blobKey}, deletion: deletion}, nil
 }
 
-// WriteContent streams source to the blob store, checking its type and size.
+// WriteContent checks the type and size of source and writes it to the blob store.
+// A temporary file receives it first, so a slow client holds disk space instead of a blob writer.
 func (u *Upload) WriteContent(ctx context.Context, source io.Reader) error {
-	limited := &io.LimitedReader{R: source, N: MaxFileBytes + 1}
-	buffered := bufio.NewReader(limited)
+	buffered := bufio.NewReader(io.LimitReader(source, MaxFileBytes+1))
 	mimeType, err := detectMimeType(buffered)
 	if err != nil {
 		return err
 	}
-	options := &blob.WriterOptions{ContentType: mimeType, BufferSize: s3PartBytes, MaxConcurrency: 1}
-	if err := u.service.bucket.Upload(ctx, u.content.BlobKey, buffered, options); err != nil {
-		// A concurrent account deletion removes the partial blob, which fails the write.
-		_, userErr := account.FindUser(u.service.db.WithContext(ctx), u.userID)
-		return cmp.Or(userErr, fmt.Errorf("write blob: %w", err))
+	temporaryFile, err := os.CreateTemp("", "hullkeep-upload-")
+	if err != nil {
+		return fmt.Errorf("create temporary file: %w", err)
 	}
-	sizeBytes := MaxFileBytes + 1 - limited.N
+	defer temporaryFile.Close()
+	// An open file stays usable after it is unlinked, and does not outlive a crash.
+	if err := os.Remove(temporaryFile.Name()); err != nil {
+		return fmt.Errorf("unlink temporary file: %w", err)
+	}
+	sizeBytes, err := io.Copy(temporaryFile, buffered)
+	if err != nil {
+		return fmt.Errorf("receive file: %w", err)
+	}
 	if sizeBytes > MaxFileBytes {
 		return ErrTooLarge
 	}
 	u.content.MimeType, u.content.SizeBytes = mimeType, sizeBytes
-	return nil
+	return u.service.writeBlob(ctx, u.content, io.NewSectionReader(temporaryFile, 0, sizeBytes))
 }
 
 // Commit makes the written content the file of identity, unless that file is already stored.
@@ -102,6 +109,19 @@ func (u *Upload) Close(ctx context.Context) {
 	if result.RowsAffected > 0 {
 		u.service.queue.TriggerBlobDeletion()
 	}
+}
+
+func (s *Service) writeBlob(ctx context.Context, content Content, source io.Reader) error {
+	if err := s.blobWriters.Acquire(ctx, 1); err != nil {
+		return fmt.Errorf("wait for a blob writer: %w", err)
+	}
+	defer s.blobWriters.Release(1)
+	ctx, cancel := context.WithTimeout(ctx, blobWriteTimeout)
+	defer cancel()
+	if err := s.bucket.Upload(ctx, content.BlobKey, source, &blob.WriterOptions{ContentType: content.MimeType}); err != nil {
+		return fmt.Errorf("write blob %q: %w", content.BlobKey, err)
+	}
+	return nil
 }
 
 // isStored also checks the blob, because a restored database can name one that is gone.

@@ -18,10 +18,9 @@ func (s *Service) PullPage(ctx context.Context, userID uuid.UUID, sinceRevision 
 		return openapi.RecordPage{}, err
 	}
 	page := openapi.RecordPage{
-		CursorRevision:   sinceRevision,
-		LatestRevision:   user.Sync.Revision,
-		RestoredRevision: user.Sync.RestoredRevision,
-		SyncEpoch:        user.Sync.Epoch,
+		CursorRevision: sinceRevision,
+		LatestRevision: user.Sync.Revision,
+		SyncEpoch:      user.Sync.Epoch,
 	}
 	if sinceRevision >= page.LatestRevision {
 		return page, nil

@@ -28,7 +28,7 @@ func listRecords(db *gorm.DB, userID uuid.UUID, sinceRevision, maxRevision int64
 	}
 	defer rows.Close()
 
-	var records []openapi.PulledRecord
+	records := make([]openapi.PulledRecord, 0, min(int64(limit), maxRevision-sinceRevision))
 	for dataBytes := 0; dataBytes < maxPageDataBytes && rows.Next(); {
 		var record openapi.PulledRecord
 		if err := rows.Scan(&record.ID, &record.Type, &record.BoatID, &record.Revision, (*[]byte)(&record.Data)); err != nil {
@@ -49,7 +49,7 @@ func findHeaders(tx *gorm.DB, userID uuid.UUID, changes []change) (map[uuid.UUID
 	var headers []recordHeader
 	err := tx.Table("records").
 		Select("id, type, boat_id, revision, data IS NULL AS is_deleted").
-		Where("user_id = ? AND id = ANY(?)", userID, database.NewArray(slices.Collect(maps.Keys(ids)))).
+		Where("user_id = ? AND id = ANY(?)", userID, database.NewUUIDArray(slices.Collect(maps.Keys(ids)))).
 		Find(&headers).Error
 	if err != nil {
 		return nil, fmt.Errorf("read record headers: %w", err)
@@ -79,7 +79,7 @@ func upsertRecords(tx *gorm.DB, userID uuid.UUID, records []openapi.PulledRecord
 		SELECT ?, * FROM unnest(?::uuid[], ?::uuid[], ?::text[], ?::bigint[], ?::json[])
 		ON CONFLICT (user_id, id) DO UPDATE
 		SET boat_id = excluded.boat_id, revision = excluded.revision, data = excluded.data`,
-		userID, database.NewArray(ids), database.NewArray(boatIDs), database.NewArray(types),
+		userID, database.NewUUIDArray(ids), database.NewUUIDArray(boatIDs), database.NewArray(types),
 		database.NewArray(revisions), database.NewArray(data)).Error
 	if err != nil {
 		return fmt.Errorf("write %d records: %w", len(records), err)
@@ -99,7 +99,7 @@ func deleteBoatRecords(tx *gorm.DB, userID uuid.UUID, boatIDs []uuid.UUID, lastR
 		WHERE user_id = ? AND boat_id = ANY(?) AND data IS NOT NULL
 		ON CONFLICT (user_id, id) DO UPDATE SET revision = excluded.revision, data = NULL
 		RETURNING id`,
-		lastRevision, userID, database.NewArray(boatIDs)).Scan(&recordIDs).Error
+		lastRevision, userID, database.NewUUIDArray(boatIDs)).Scan(&recordIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("delete records of %d boats: %w", len(boatIDs), err)
 	}

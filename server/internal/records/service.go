@@ -44,7 +44,7 @@ func NewService(db *gorm.DB, validator *schema.Validator, broker *events.Broker,
 
 // StartSyncEpoch makes every app upload again what a restored database lacks, and returns the user count.
 func StartSyncEpoch(ctx context.Context, db *gorm.DB) (int64, error) {
-	result := db.WithContext(ctx).Exec("UPDATE users SET sync_epoch = gen_random_uuid(), restored_revision = revision")
+	result := db.WithContext(ctx).Exec("UPDATE users SET sync_epoch = gen_random_uuid()")
 	if result.Error != nil {
 		return 0, fmt.Errorf("start sync epoch: %w", result.Error)
 	}
