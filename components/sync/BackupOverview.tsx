@@ -29,7 +29,8 @@ export function BackupHeadline(): ReactElement {
   const {content, container} = TONE_COLORS[tone];
   return (
     <Card>
-      <View style={styles.headline}>
+      {/* Focusable, so that a keyboard can scroll a list without controls. */}
+      <View tabIndex={0} style={styles.headline}>
         <View style={[styles.graphic, {backgroundColor: colors[container]}]}>
           <Icon icon={icon} color={content} size={40} />
         </View>

@@ -4,7 +4,7 @@ export const sync = {
   states: {
     backedUp: {
       title: 'Backed up',
-      message: 'Everything on this phone is in your backup.',
+      message: 'All your records are safe, even if this phone goes overboard.',
     },
     waiting: {
       title: 'Backing up',
@@ -25,17 +25,16 @@ export const sync = {
     },
     unreachable: {
       title: 'Can’t reach your backup',
-      message:
-        'The server isn’t answering. Changes are saved on this phone, and Hullkeep keeps trying.',
+      message: 'Changes are saved on this phone, and Hullkeep keeps trying.',
     },
     storageFailed: {
       title: 'Backup paused',
       message: 'Free some space on this phone, then back up again.',
     },
     refused: {
-      title: 'Not everything is backed up',
+      title: 'Backup incomplete',
       message:
-        'What the server refused is listed below. It stays on this phone.',
+        'The items below couldn’t be backed up. They’re still on this phone.',
     },
   },
   blocked: {
@@ -55,7 +54,7 @@ export const sync = {
   lastBackup: 'Last backup',
   noBackupYet: 'None yet',
   records: 'Records',
-  files: 'Documents, receipts and photos',
+  files: 'Files and photos',
   nothingWaiting: 'Nothing waiting',
   backUpNow: 'Back up now',
   signIn: 'Sign in',
@@ -91,7 +90,7 @@ export const sync = {
   },
   restore: {
     title: 'Restoring your records',
-    message: 'Your boats, papers and history are coming aboard.',
+    message: 'Your boats and papers are on their way.',
     progressLabel: 'Restore progress',
     percentage: '{{percentage, number}}%',
     continueInBackground: 'Continue in the background',
