@@ -1,4 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
@@ -85,16 +86,23 @@ function BoatDetails({boat}: {boat: Boat}): ReactElement {
       <PhotosSection boatId={boatId} />
       {hasReminders && <ScheduleSection boatId={boatId} />}
       <RecordsSection boatId={boatId} />
-      {archivedAt === null && (
-        <Card>
+      <Card>
+        {archivedAt === null ? (
           <Row
             leading={<IconTile icon={Archive} tone="neutral" />}
             title={t('boats.archive.action')}
             subtitle={t('boats.archive.hint')}
             onPress={archiveBoat}
           />
-        </Card>
-      )}
+        ) : (
+          <Row
+            leading={<IconTile icon={ArchiveRestore} />}
+            title={t('boats.archive.restoreAction')}
+            subtitle={t('boats.archive.restoreHint')}
+            onPress={restoreBoat}
+          />
+        )}
+      </Card>
       <Button
         variant="destructive"
         icon={Trash}

@@ -1,16 +1,26 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {formatLength} from '../../models/boats/boat-length';
 import type {Boat} from '../../models/records';
 import {selectAccountSettings} from '../../store/settings/settings-slice';
 import {CARD_PADDING, SPACING} from '../../styles/metrics';
 import {useAppSelector, useFormatters} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
-import {Columns} from '../common/Columns';
 import {LabeledValue} from '../common/LabeledValue';
 import {BoatCover} from '../photos/BoatCover';
-import {formatBoatModel, formatLength} from './boat-text';
+import {formatBoatModel} from './boat-text';
+
+function ProfileField(
+  props: ComponentProps<typeof LabeledValue>,
+): ReactElement {
+  return (
+    <View style={styles.field}>
+      <LabeledValue {...props} />
+    </View>
+  );
+}
 
 export function BoatProfileCard({boat}: {boat: Boat}): ReactElement {
   const {t} = useTranslation();
@@ -36,20 +46,20 @@ export function BoatProfileCard({boat}: {boat: Boat}): ReactElement {
           )}
         </View>
       </View>
-      <Columns>
-        <LabeledValue
+      <View style={styles.fieldPair}>
+        <ProfileField
           label={t('boats.fields.registrationNo')}
           value={boat.registrationNo}
         />
-        <LabeledValue
+        <ProfileField
           label={t('boats.fields.homePort')}
           value={boat.homePort}
         />
-      </Columns>
-      <Columns>
-        <LabeledValue label={t('boats.fields.length')} value={lengthText} />
-        <LabeledValue label={t('boats.fields.hullId')} value={boat.hullId} />
-      </Columns>
+      </View>
+      <View style={styles.fieldPair}>
+        <ProfileField label={t('boats.fields.length')} value={lengthText} />
+        <ProfileField label={t('boats.fields.hullId')} value={boat.hullId} />
+      </View>
     </Card>
   );
 }
@@ -57,4 +67,7 @@ export function BoatProfileCard({boat}: {boat: Boat}): ReactElement {
 const styles = StyleSheet.create({
   cover: {aspectRatio: 2},
   identity: {paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.md},
+  fieldPair: {flexDirection: 'row', flexWrap: 'wrap'},
+  // A value wider than half the card takes its own line, so a hull ID is not split.
+  field: {minWidth: '50%', maxWidth: '100%'},
 });

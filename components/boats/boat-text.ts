@@ -4,29 +4,11 @@ import {getMakeAndModel} from '../../models/engines/engine-text';
 import type {Formatters} from '../../models/formatters';
 import type {Money} from '../../models/money';
 import type {Boat} from '../../models/records';
-import {
-  getFieldValue,
-  UNIT_FRACTION_DIGITS,
-  type LengthUnit,
-} from '../../models/units';
 import {joinDetails} from '../common/join-details';
 
 /** "Hallberg-Rassy 342 · 2009", or an empty string. */
 export function formatBoatModel(boat: Boat): string {
   return joinDetails(getMakeAndModel(boat), boat.year?.toString());
-}
-
-/** "10.3 m" or "33.79 ft" */
-export function formatLength(
-  lengthM: number,
-  unit: LengthUnit,
-  t: TFunction,
-  {formatNumber}: Formatters,
-): string {
-  return t('common.quantity', {
-    value: formatNumber(getFieldValue(lengthM, unit), UNIT_FRACTION_DIGITS),
-    unit: t(`common.units.${unit}`),
-  });
 }
 
 /** "€4,120.00 + DKK 640.00" */

@@ -147,7 +147,7 @@ describe('Boat detail', () => {
       },
     });
 
-    await pressButton('Restore boat');
+    await pressButton(/^Restore boat/);
 
     expect(services.notifications.listScheduled()).toHaveLength(2);
   });

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import type {DatedReading} from '../../models/engines/engine-hours';
 import {formatHours} from '../../models/engines/engine-text';
 import {convertToMeterHours} from '../../models/engines/hour-meter';
+import {formatRoute} from '../../models/trips/trip-route';
 import {useFormatters, useRecord} from '../common/app-hooks';
 import {joinDetails} from '../common/join-details';
 import {Row, RowFigure} from '../common/Row';
@@ -52,7 +53,7 @@ export const ReadingRow = memo(function ({
       subtitle={joinDetails(
         t(`engines.readings.sources.${sourceType}`),
         service?.title,
-        trip?.toName,
+        trip && formatRoute(trip),
         meterHours !== hours &&
           t('engines.readings.meterValue', {
             hours: formatHours(meterHours, t, formatters),

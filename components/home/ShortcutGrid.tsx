@@ -8,16 +8,13 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
 import {RADIUS, SPACING} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
+import {ButtonGrid} from './ButtonGrid';
 import type {HomeNavigation} from './routes';
-
-// Fits the longest label at the default text size.
-const MIN_SHORTCUT_WIDTH = 88;
 
 interface ShortcutProps {
   icon: LucideIcon;
@@ -27,12 +24,8 @@ interface ShortcutProps {
 
 function Shortcut({icon, label, onPress}: ShortcutProps): ReactElement {
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.shortcut, {minWidth: MIN_SHORTCUT_WIDTH * fontScale}]}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.shortcut}>
       <Icon icon={icon} size={22} />
       <AppText variant="label" isCentered>
         {label}
@@ -44,9 +37,8 @@ function Shortcut({icon, label, onPress}: ShortcutProps): ReactElement {
 export function ShortcutGrid(): ReactElement {
   const {t} = useTranslation();
   const {navigate} = useNavigation<HomeNavigation>();
-  const styles = useStyles();
   return (
-    <View style={styles.grid}>
+    <ButtonGrid>
       <Shortcut
         icon={Sailboat}
         label={t('boats.title')}
@@ -77,15 +69,13 @@ export function ShortcutGrid(): ReactElement {
         label={t('settings.title')}
         onPress={() => navigate('Settings')}
       />
-    </View>
+    </ButtonGrid>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   shortcut: {
     flexGrow: 1,
-    flexBasis: '30%',
     alignItems: 'center',
     gap: 2,
     paddingVertical: 10,

@@ -14,6 +14,7 @@ test('boat list without a search result', async ({page}) => {
   await openPreview(page, {account: 'demo'});
   await openBoatList(page);
   await page.getByRole('searchbox').fill('Nautilus');
+  await expect(page.getByText('Nothing found')).toBeVisible();
   await captureScreen(page, 'boats-no-results');
 });
 

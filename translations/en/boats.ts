@@ -21,7 +21,7 @@ export const boats = {
     examples: {
       name: 'e.g. Sea Lark',
       make: 'e.g. Beneteau',
-      model: 'e.g. Oceanis 34',
+      model: 'e.g. First 36',
       year: 'e.g. 2009',
       length: {m: 'e.g. 10.3', ft: 'e.g. 34'},
       registrationNo: 'Registration number',
@@ -81,10 +81,12 @@ export const boats = {
   },
   archive: {
     action: 'Archive boat',
-    hint: 'Sold or laid up? Keep its records and stop its alerts.',
+    hint: 'Keep its records and stop its alerts.',
     group: 'Archived',
     banner: 'Archived on {{date}}. It sends no alerts.',
-    restore: 'Restore boat',
+    restore: 'Restore',
+    restoreAction: 'Restore boat',
+    restoreHint: 'Put it back in use, with its alerts.',
     archived: '{{name}} archived',
     restored: '{{name}} restored',
   },

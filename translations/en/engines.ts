@@ -45,8 +45,7 @@ export const engines = {
     title: 'Update hours',
     shortAction: 'Update',
     placeholder: 'Hours on the meter',
-    blankHint:
-      'Fill in the engines you read on this day, and leave the rest blank.',
+    blankHint: 'Skip any engine you didn’t read.',
     saved_one: '{{count, number}} reading saved',
     saved_other: '{{count, number}} readings saved',
   },
@@ -65,7 +64,7 @@ export const engines = {
     total_other: 'readings',
     hint: 'The highest reading sets the engine’s hours. Tap a reading to correct it.',
     highestIsNotLatest:
-      'The reading below sets the engine’s hours, but a later one is lower. If it is a typo, tap it to correct it.',
+      'This reading sets the hours, but a later one is lower. Tap the wrong one to correct it.',
     meterValue: '{{hours}} on the new meter',
     sources: {
       engine: 'First reading',
