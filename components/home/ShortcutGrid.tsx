@@ -8,7 +8,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RADIUS, SPACING} from '../../styles/metrics';
+import {RADIUS} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
