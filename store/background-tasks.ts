@@ -1,3 +1,4 @@
+import {startExportTask} from './data-export/export-task';
 import {startDeviceTask} from './device/device-task';
 import {startFilesTask} from './files/files-task';
 import {startNotificationsTask} from './notifications/notifications-task';
@@ -12,4 +13,5 @@ export const BACKGROUND_TASKS: readonly BackgroundTask[] = [
   startFilesTask,
   startSyncTask,
   startPushTask,
+  startExportTask,
 ];

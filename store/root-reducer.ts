@@ -1,4 +1,5 @@
 import {combineReducers} from '@reduxjs/toolkit';
+import {exportJobsSlice} from './data-export/export-jobs-slice';
 import {deviceSlice} from './device/device-slice';
 import {localFilesReducer} from './files/local-files-reducer';
 import {transfersSlice} from './files/transfers-slice';
@@ -22,6 +23,7 @@ export const PERSISTED_KEYS = Object.keys(persistedReducers);
 export const rootReducer = combineReducers({
   ...persistedReducers,
   device: deviceSlice.reducer,
+  exportJobs: exportJobsSlice.reducer,
   syncActivity: syncActivitySlice.reducer,
   transfers: transfersSlice.reducer,
 });
