@@ -1,0 +1,125 @@
+import {expect, test, type Page} from '@playwright/test';
+import {
+  captureScreen,
+  openPreview,
+  setOnline,
+  testDisplayVariants,
+} from '../support';
+
+const PRINT_TIMEOUT_MS = 60_000;
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name}).last().click();
+}
+
+async function openAccountExport(page: Page) {
+  await pressButton(page, /^(Settings|Einstellungen)$/);
+  await pressButton(page, /export/i);
+  await expect(page.getByRole('button', {name: /ZIP/})).toBeVisible();
+}
+
+async function openBoat(page: Page, boatName = /^Sea Lark/) {
+  await pressButton(page, /^(Boats|Boote)$/);
+  await pressButton(page, boatName);
+}
+
+async function openServiceHistory(page: Page, boatName?: RegExp) {
+  await openBoat(page, boatName);
+  await pressButton(page, /PDF/);
+  await expect(page.getByRole('switch')).toHaveCount(3);
+}
+
+/** Saves `screenshots/<name>.pdf`, with costs and receipts. */
+async function createPdf(page: Page, name: string) {
+  await page.getByRole('switch', {name: 'Costs'}).click();
+  await page.getByRole('switch', {name: 'Receipt images'}).click();
+  await pressButton(page, 'Create PDF');
+  await expect(page.getByLabel('PDF document')).toHaveAttribute(
+    'aria-busy',
+    'false',
+    {timeout: PRINT_TIMEOUT_MS},
+  );
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share PDF');
+  await (await download).saveAs(`screenshots/${name}.pdf`);
+}
+
+/** Relaunches offline, as a new phone that has the records but none of their files. */
+async function removeLocalFiles(page: Page) {
+  await setOnline(page, false);
+  await page.evaluate(() => {
+    const {fileStorage} = window.hullkeepPreview;
+    return fileStorage.removeFile(fileStorage.resolveUri('files'));
+  });
+  await expect(page.getByRole('tab').first()).toBeVisible();
+  await page.reload();
+}
+
+testDisplayVariants('export', {account: 'demo'}, openAccountExport);
+testDisplayVariants('service-history', {account: 'demo'}, openServiceHistory);
+
+test('export', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await openAccountExport(page);
+  await captureScreen(page, 'export');
+  await pressButton(page, 'Create ZIP file');
+  await expect(page.getByText('Your export is ready')).toBeVisible();
+  await captureScreen(page, 'export-ready');
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share ZIP file');
+  await (await download).saveAs('screenshots/export.zip');
+});
+
+test('export without a boat', async ({page}) => {
+  await openPreview(page, {account: 'empty'});
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Export everything');
+  await expect(page.getByText('Once you have a boat')).toBeVisible();
+  await captureScreen(page, 'export-no-boat');
+});
+
+test('export with a full disk', async ({page}) => {
+  await openPreview(page, {account: 'long'});
+  await openBoat(page, /^Wandering/);
+  await pressButton(page, 'Export records');
+  await page.evaluate(() =>
+    window.hullkeepPreview.fileStorage.setDiskFull(true),
+  );
+  await pressButton(page, 'Create ZIP file');
+  await expect(page.getByText('storage is too full')).toBeVisible();
+  await captureScreen(page, 'export-disk-full');
+});
+
+test('export with missing files', async ({page}) => {
+  await openPreview(page, {
+    account: 'demo',
+    beforeLaunch: services => services.fileTransfer.setDelay(60_000),
+  });
+  await removeLocalFiles(page);
+  await openAccountExport(page);
+  await captureScreen(page, 'export-offline');
+  await pressButton(page, 'Create ZIP file');
+  await expect(page.getByText('files are missing')).toBeVisible();
+  await captureScreen(page, 'export-incomplete');
+  await setOnline(page, true);
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('Downloading files')).toBeVisible();
+  await page.evaluate(() => window.hullkeepPreview.clock.advanceBy(60_000));
+  await captureScreen(page, 'export-downloading');
+});
+
+test('service history', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await openServiceHistory(page);
+  await captureScreen(page, 'service-history');
+  await createPdf(page, 'service-history');
+  await captureScreen(page, 'service-history-ready');
+});
+
+test('service history with long text', async ({page}) => {
+  await openPreview(page, {account: 'long'});
+  await openServiceHistory(page, /^Wandering/);
+  await createPdf(page, 'service-history-long');
+  await pressButton(page, 'Details');
+  await captureScreen(page, 'service-history-omitted');
+});
