@@ -5,11 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BoatIllustration} from '../../assets/BoatIllustration';
 import {selectBoats} from '../../store/records/boat-selection';
+import {selectIsRestored} from '../../store/sync/sync-slice';
 import {SPACING} from '../../styles/metrics';
 import {useAppSelector} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
+import {NoBoatState} from '../common/NoBoatState';
 import {HomeLayout} from './HomeLayout';
 import type {HomeNavigation} from './routes';
 import {ShortcutGrid} from './ShortcutGrid';
@@ -31,6 +33,11 @@ export function EmptyHome(): ReactElement {
 function Welcome(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isRestored = useAppSelector(selectIsRestored);
+  // Until the first pull has ended, the account may have boats that are not on this phone.
+  if (!isRestored) {
+    return <NoBoatState message={t('home.welcome.message')} />;
+  }
   return (
     <View style={styles.welcome}>
       <View style={styles.illustration}>
