@@ -16,24 +16,38 @@ export function groupByKey<Item, Key>(
   return groups;
 }
 
-/** Merges two arrays that are each sorted by `compare`. */
-export function mergeSorted<Item extends object>(
-  firstItems: readonly Item[],
-  secondItems: readonly Item[],
+/** Merges `newItems` into `items`. Both are sorted by `compare`, which is called about log2(items.length) times for each new item. */
+export function mergeSorted<Item>(
+  items: readonly Item[],
+  newItems: readonly Item[],
   compare: (first: Item, second: Item) => number,
 ): Item[] {
-  const mergedItems: Item[] = [];
-  let secondIndex = 0;
-  for (const firstItem of firstItems) {
-    let secondItem = secondItems[secondIndex];
-    while (secondItem && compare(secondItem, firstItem) < 0) {
-      mergedItems.push(secondItem);
-      secondIndex += 1;
-      secondItem = secondItems[secondIndex];
-    }
-    mergedItems.push(firstItem);
+  const parts: Item[][] = [];
+  let startIndex = 0;
+  for (const newItem of newItems) {
+    const endIndex = findInsertionIndex(items, newItem, compare);
+    parts.push(items.slice(startIndex, endIndex), [newItem]);
+    startIndex = endIndex;
   }
-  return mergedItems.concat(secondItems.slice(secondIndex));
+  return parts.flat().concat(items.slice(startIndex));
+}
+
+function findInsertionIndex<Item>(
+  sortedItems: readonly Item[],
+  item: Item,
+  compare: (first: Item, second: Item) => number,
+): number {
+  let lowIndex = 0;
+  let highIndex = sortedItems.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (compare(sortedItems[middleIndex] as Item, item) <= 0) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return lowIndex;
 }
 
 /** Orders by code unit, which sorts ISO dates and IDs. Use a collator for names. */
@@ -49,4 +63,11 @@ const nameCollator = new Intl.Collator(undefined, {numeric: true});
 /** Orders as people do: ignoring case, and "Boat 2" before "Boat 10". */
 export function compareNames(first: string, second: string): number {
   return nameCollator.compare(first, second);
+}
+
+/** Removes `item` when it is present, and appends it otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(candidate => candidate !== item)
+    : [...items, item];
 }

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../../styles/colors';
-import {MAX_BAR_FONT_SCALE, RADIUS} from '../../styles/metrics';
+import {MAX_BAR_FONT_SCALE, RADIUS, SPACING} from '../../styles/metrics';
 import {useColors} from '../../styles/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -31,8 +31,8 @@ const UNSELECTED_COLORS: Record<ChipBackground, ChipColors> = {
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** A `radio` is one of several choices, a `menu` opens a sheet and a `button` acts at once. */
-  kind?: 'radio' | 'menu' | 'button';
+  /** A `menu` opens a sheet, and a `button` acts at once. */
+  kind?: 'radio' | 'checkbox' | 'menu' | 'button';
   isSelected?: boolean;
   icon?: LucideIcon;
   /** The colour behind the chip. */
@@ -53,11 +53,11 @@ export function Chip({
   const {content, container} = (
     isSelected ? SELECTED_COLORS : UNSELECTED_COLORS
   )[background];
-  const isRadio = kind === 'radio';
+  const isCheckable = kind === 'radio' || kind === 'checkbox';
   return (
     <Touchable
-      role={isRadio ? 'radio' : 'button'}
-      aria-checked={isRadio ? isSelected : undefined}
+      role={isCheckable ? kind : 'button'}
+      aria-checked={isCheckable ? isSelected : undefined}
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
       style={styles.target}>
@@ -82,7 +82,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: {justifyContent: 'center', flexShrink: 1, maxWidth: 280},
+  target: {
+    justifyContent: 'center',
+    flexShrink: 1,
+    maxWidth: 280,
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

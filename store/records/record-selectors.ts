@@ -38,7 +38,7 @@ export function createGroupedRecordsSelector<Type extends RecordType, Key>(
 
 /**
  * Creates a selector of the records of a type, newest first. After a change it
- * sorts only the changed buckets and merges them into the previous result.
+ * merges only the changed records into the previous result.
  */
 export function createNewestFirstSelector<Type extends RecordType>(
   type: Type,
@@ -59,22 +59,43 @@ export function createNewestFirstSelector<Type extends RecordType>(
 
   return state => {
     const table: RecordTable<Type> = state.records[type];
-    if (table !== previousTable) {
-      const staleRecords = new Set(
-        listRecords(
-          previousTable.filter((bucket, index) => bucket !== table[index]),
-        ),
+    if (table === previousTable) {
+      return sortedRecords;
+    }
+    const removedRecords = new Set(
+      listRecordsMissingFrom(previousTable, table),
+    );
+    const addedRecords = listRecordsMissingFrom(table, previousTable);
+    if (removedRecords.size > 0) {
+      sortedRecords = sortedRecords.filter(
+        record => !removedRecords.has(record),
       );
-      const currentRecords = listRecords(
-        table.filter((bucket, index) => bucket !== previousTable[index]),
-      );
+    }
+    if (addedRecords.length > 0) {
       sortedRecords = mergeSorted(
-        sortedRecords.filter(record => !staleRecords.has(record)),
-        [...currentRecords].sort(compareRecords),
+        sortedRecords,
+        addedRecords.sort(compareRecords),
         compareRecords,
       );
-      previousTable = table;
     }
+    previousTable = table;
     return sortedRecords;
   };
+}
+
+/** Lists the records of `table` that `otherTable` lacks or has in another version. */
+function listRecordsMissingFrom<Type extends RecordType>(
+  table: RecordTable<Type>,
+  otherTable: RecordTable<Type>,
+): RecordByType[Type][] {
+  const changedBuckets = table.filter(
+    (bucket, index) => bucket !== otherTable[index],
+  );
+  const otherBuckets = otherTable.filter(
+    (bucket, index) => bucket !== table[index],
+  );
+  const otherRecords = new Set(listRecords(otherBuckets));
+  return listRecords(changedBuckets).filter(
+    record => !otherRecords.has(record),
+  );
 }

@@ -28,6 +28,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   /** Navigates after a save. Defaults to going back. */
   onSaved?: () => void;
   saveLabel?: string;
+  /** An error that belongs to no field. It blocks saving, and shows once Save was pressed. */
+  formError?: string | null;
   deletion?: {
     label: string;
     /** Asks for confirmation, and resolves with true once the record is deleted. */
@@ -46,6 +48,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSave,
   onSaved,
   saveLabel,
+  formError,
   deletion,
   headerRight,
   children,
@@ -54,7 +57,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const {crashReports} = useServices();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const {errors, isDirty, isSubmitting} = form.formState;
+  const {errors, isDirty, isSubmitted, isSubmitting} = form.formState;
   const releaseDiscardGuard = useDiscardGuard(isDirty);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   // A ref, because a second tap can arrive before the next render.
@@ -90,14 +93,20 @@ export function FormScreen<Values extends FieldValues, Output>({
     }
   }
 
-  const submitForm = form.handleSubmit(values =>
-    writeAndClose(() => onSave(values).then(() => true), onSaved),
-  );
-  const errorMessage =
-    Object.keys(errors).length > 0
-      ? t('common.form.hasErrors')
-      : failureMessage;
+  const submitForm = form.handleSubmit(async values => {
+    if (!formError) {
+      await writeAndClose(() => onSave(values).then(() => true), onSaved);
+    }
+  });
 
+  function getErrorMessage(): string | null {
+    if (Object.keys(errors).length > 0) {
+      return t('common.form.hasErrors');
+    }
+    return isSubmitted && formError ? formError : failureMessage;
+  }
+
+  const errorMessage = getErrorMessage();
   return (
     <FormProvider {...form}>
       <Screen

@@ -17,7 +17,7 @@ export function ListTotals({totals}: {totals: readonly Total[]}): ReactElement {
           <AppText variant="action" color="accent">
             {figure}
           </AppText>
-          {label && ` ${label}`}
+          {label && `\u00a0${label}`}
         </Fragment>
       ))}
     </AppText>
