@@ -26,8 +26,12 @@ export interface ReminderFormValues {
 }
 export type ReminderFields = Pick<Reminder, keyof ReminderFormValues>;
 
-const REPEAT_MONTHS_LIMITS = {minimum: 1, maximum: 600, maxFractionDigits: 0};
-const REPEAT_HOURS_LIMITS = {...HOURS_LIMITS, minimum: 1};
+export const REPEAT_MONTHS_LIMITS = {
+  minimum: 1,
+  maximum: 600,
+  maxFractionDigits: 0,
+};
+export const REPEAT_HOURS_LIMITS = {...HOURS_LIMITS, minimum: 1};
 const LEAD_DAYS_LIMITS = {minimum: 0, maximum: 60, maxFractionDigits: 0};
 
 export function createReminder(
@@ -50,7 +54,7 @@ export function createReminder(
   };
 }
 
-function formatOptionalNumber(
+export function formatOptionalNumber(
   value: number | null,
   {formatNumber}: Formatters,
 ): string {
