@@ -50,14 +50,16 @@ export function collectDateEvidence(
     if (!cell || cell.order) {
       continue;
     }
-    const dayFirstDate = resolveDate(cell, 'dayFirst');
-    const monthFirstDate = resolveDate(cell, 'monthFirst');
-    if (dayFirstDate !== monthFirstDate) {
-      if (dayFirstDate && monthFirstDate) {
-        ambiguousText ??= text;
-      } else {
-        addVotes(voteCounts, dayFirstDate ? 'dayFirst' : 'monthFirst');
-      }
+    const first = Number(cell.parts[0]);
+    const second = Number(cell.parts[1]);
+    if (Math.min(first, second) <= 12 && Math.max(first, second) > 12) {
+      addVotes(voteCounts, first > 12 ? 'dayFirst' : 'monthFirst');
+    } else if (
+      ambiguousText === null &&
+      first !== second &&
+      resolveDate(cell, 'dayFirst')
+    ) {
+      ambiguousText = text;
     }
     // No other cell can prove that 26-06-14 does not start with its year.
     if (text.includes('-') && resolveDate(cell, 'yearFirst')) {

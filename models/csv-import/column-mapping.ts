@@ -20,6 +20,7 @@ import {getMatchKey, hasCurrencySymbol} from './tokens';
 export type ColumnMapping = readonly (CsvField | null)[];
 
 const SAMPLE_CELL_COUNT = 20;
+const BERTH_NUMBER = /^\d{1,3}[a-z]?$/i;
 
 /** Each inner list needs a column for at least one of its fields. */
 const REQUIRED_FIELDS: Record<CsvRecordType, CsvField[][]> = {
@@ -120,7 +121,7 @@ function chooseCandidates(
   const groups = [field, ...(FALLBACK_HEADERS[field] ?? [])].map(headerName =>
     candidates.filter(candidate => candidate.headerName === headerName),
   );
-  if (field === 'notes') {
+  if (field === 'notes' || (field === 'engineHours' && recordType === 'trip')) {
     return groups.flat();
   }
   const bestGroup = groups.find(group => group.length > 0) ?? [];
@@ -147,7 +148,10 @@ function fitsField(
     return holdsMostly(sampleCells, isDateText);
   }
   if (field === 'startTime' || field === 'endTime') {
-    return holdsMostly(sampleCells, cell => parseTimeCell(cell) !== null);
+    return holdsMostly(
+      sampleCells,
+      cell => !BERTH_NUMBER.test(cell) && parseTimeCell(cell) !== null,
+    );
   }
   return true;
 }

@@ -21,6 +21,9 @@ export interface HeaderMatch extends AliasEntry {
 
 const MAX_HEADER_LENGTH = 80;
 const PREPOSITIONS = createTokenSet('in en');
+const TAX_INCLUDED_WORDS = createTokenSet(
+  'incl inc inkl con gross brutto vat tax mwst iva ttc btw',
+);
 // A trip stores the reading at its end, so "Engine hours start" is not matched.
 const READING_QUALIFIERS = createTokenSet('1 2 3 4 end ende fin fine eind');
 const DATE_PATTERN_TOKEN = /^([dtjg]{1,2}|m{1,3}|[yja]{2,4})$/;
@@ -76,7 +79,9 @@ export function acceptsQualifier(
     return false;
   }
   if (AMOUNT_FIELDS.includes(field)) {
-    return tokens.every(isCurrencyToken);
+    return tokens.every(
+      token => isCurrencyToken(token) || TAX_INCLUDED_WORDS.has(token),
+    );
   }
   if (DATE_FIELDS.includes(field)) {
     return tokens.every(

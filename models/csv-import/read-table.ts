@@ -1,6 +1,7 @@
 import {BYTE_ORDER_MARK} from '../csv/format-csv';
 import {isDateText} from './cells/date-cell';
 import {isKnownHeader} from './header-matching';
+import {appendUnits, isUnitsRow} from './header-units';
 import {CsvFileError} from './import-errors';
 import {splitRows, type CsvRow} from './split-rows';
 
@@ -35,13 +36,15 @@ export function readCsvTable(fileText: string): CsvTable {
   checkFileText(fileText);
   // Files that were joined together have a byte order mark in the middle.
   const text = fileText.replace(/\ufeff/g, '').replace(/\r\n?/g, '\n');
-  const {delimiter, rowIndex, row} = findTableStart(
+  const {delimiter, rowIndex, row, nextRow} = findTableStart(
     text.slice(0, SAMPLE_LENGTH),
   );
   const hasHeader = !row.cells.some(isDateText);
-  const dataIndex = hasHeader ? rowIndex + 1 : rowIndex;
+  const unitsRow = hasHeader && nextRow && isUnitsRow(nextRow) ? nextRow : null;
+  const dataIndex = rowIndex + (hasHeader ? 1 : 0) + (unitsRow ? 1 : 0);
   const allRows = splitRows(text, delimiter, dataIndex + MAX_CSV_ROW_COUNT + 1);
   const rows = allRows.slice(dataIndex);
+  const headers = hasHeader ? row.cells : row.cells.map(() => '');
 
   if (rows.length === 0) {
     throw new CsvFileError('emptyFile');
@@ -54,7 +57,7 @@ export function readCsvTable(fileText: string): CsvTable {
   }
   return {
     delimiter,
-    headers: hasHeader ? row.cells : row.cells.map(() => ''),
+    headers: unitsRow ? appendUnits(headers, unitsRow) : headers,
     headerLineNumber: hasHeader ? row.lineNumber : null,
     rowsAboveHeader: allRows.slice(0, rowIndex),
     rows,
@@ -79,6 +82,7 @@ interface TableStart {
   delimiter: string;
   rowIndex: number;
   row: CsvRow;
+  nextRow: CsvRow | undefined;
   score: number;
 }
 
@@ -93,7 +97,13 @@ function findTableStart(sample: string): TableStart {
     for (const [rowIndex, row] of rows.entries()) {
       const score = scoreTableStart(row, rows.slice(rowIndex));
       if (!bestStart || score > bestStart.score) {
-        bestStart = {delimiter, rowIndex, row, score};
+        bestStart = {
+          delimiter,
+          rowIndex,
+          row,
+          nextRow: rows[rowIndex + 1],
+          score,
+        };
       }
     }
   }

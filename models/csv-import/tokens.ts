@@ -8,7 +8,7 @@ const TOKEN = new RegExp(
     '\\b[a-z]{1,3}\\$',
     CURRENCY_SYMBOL.source,
     '\\d+',
-    `[^\\s\\d${CURRENCY_SYMBOLS}()[\\]_.,:;'"*#/-]+`,
+    `[^\\s\\d${CURRENCY_SYMBOLS}()（）[\\]_.,:;'"*#/-]+`,
   ].join('|'),
   'g',
 );

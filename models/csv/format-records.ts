@@ -11,7 +11,11 @@ import {getPrimaryAlias} from './aliases';
 import type {CsvField, CsvRecordType} from './columns';
 import {formatCsv, type CsvCell} from './format-csv';
 import {HEADER_ALIASES} from './header-aliases';
-import {CATEGORY_ALIASES, KIND_ALIASES} from './value-aliases';
+import {
+  CATEGORY_ALIASES,
+  DELETED_ENGINE_NAME,
+  KIND_ALIASES,
+} from './value-aliases';
 
 export interface CsvExportOptions {
   locale: Pick<DeviceLocale, 'language' | 'formatTag'>;
@@ -65,11 +69,18 @@ function getAmountCell(cents: number | null): CsvCell {
   return cents === null ? null : {cents};
 }
 
+/** With a blank cell, an import would give a deleted engine's hours to the engine that replaced it. */
 function getEngineCell(
   engineId: string | null | undefined,
-  {engineNameById}: CsvExportOptions,
+  {engineNameById, locale}: CsvExportOptions,
 ): CsvCell {
-  return engineId ? (engineNameById.get(engineId) ?? null) : null;
+  if (!engineId) {
+    return null;
+  }
+  return (
+    engineNameById.get(engineId) ??
+    getPrimaryAlias(DELETED_ENGINE_NAME, locale.language)
+  );
 }
 
 function listServiceColumns(

@@ -79,3 +79,12 @@ export const KIND_ALIASES: Record<ServiceRecord['kind'], Aliases> = {
     nl: 'Inspectie|Keuring',
   },
 };
+
+export const DELETED_ENGINE_NAME: Aliases = {
+  en: 'Former engine',
+  de: 'Früherer Motor',
+  es: 'Motor anterior',
+  fr: 'Ancien moteur',
+  it: 'Motore precedente',
+  nl: 'Vorige motor',
+};

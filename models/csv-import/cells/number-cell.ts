@@ -23,7 +23,8 @@ const SIGNS = /[-−–—+]/g;
 
 /** Returns null for text that does not hold exactly one number. */
 export function splitNumberCell(text: string): NumberCell | null {
-  if (text.length > MAX_NUMBER_TEXT_LENGTH) {
+  // A spreadsheet's error value, such as #DIV/0!, starts with "#".
+  if (text.length > MAX_NUMBER_TEXT_LENGTH || text.startsWith('#')) {
     return null;
   }
   if (PLAIN_NUMBER.test(text)) {
@@ -56,22 +57,27 @@ export function resolveAmbiguousNumber(
 
 /** `columnMark` decides a number such as `1.250`. Returns null for malformed digit groups. */
 export function resolveNumber(
-  {digits, exponent, isNegative}: NumberCell,
+  cell: NumberCell,
   columnMark: DecimalMark,
 ): number | null {
-  const mantissa = isAmbiguousNumber(digits)
+  const magnitude = resolveMagnitude(cell, columnMark);
+  if (magnitude === null || !Number.isFinite(magnitude)) {
+    return null;
+  }
+  return cell.isNegative ? 0 - magnitude : magnitude;
+}
+
+function resolveMagnitude(
+  {digits, exponent}: NumberCell,
+  columnMark: DecimalMark,
+): number | null {
+  if (exponent !== 0) {
+    return Number(`${digits.replace(',', '.')}e${exponent}`);
+  }
+  // Every locale reads an unambiguous number alike.
+  return isAmbiguousNumber(digits)
     ? resolveAmbiguousNumber(digits, columnMark)
-    : // Every locale reads an unambiguous number alike.
-      parseDecimalInput(digits, 'en');
-  if (mantissa === null) {
-    return null;
-  }
-  const magnitude =
-    exponent === 0 ? mantissa : Number(`${mantissa}e${exponent}`);
-  if (!Number.isFinite(magnitude)) {
-    return null;
-  }
-  return isNegative ? 0 - magnitude : magnitude;
+    : parseDecimalInput(digits, 'en');
 }
 
 /** Returns the decimal mark that `digits` proves, or null when it proves none. */

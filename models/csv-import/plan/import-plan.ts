@@ -141,6 +141,7 @@ export function buildImportPlan<Type extends CsvRecordType>(
   const newRows: PlannedRow<Type>[] = [];
   const duplicateRows: PlannedRow<Type>[] = [];
   const skippedLines = [...parsedTable.skippedLines];
+  const usedEngineIds = new Set<string | null>();
   for (const {row, boatId, engineUses: uses} of boatRows) {
     const {lineNumber, draft, adjustments} = row;
     if (boatId === null) {
@@ -160,6 +161,7 @@ export function buildImportPlan<Type extends CsvRecordType>(
       skippedLines.push({lineNumber, errorCode: 'unassignedEngine'});
     } else {
       newRows.push({lineNumber, record, adjustments});
+      engineUses.forEach(use => usedEngineIds.add(use.engineId));
     }
   }
   skippedLines.sort((first, second) => first.lineNumber - second.lineNumber);
@@ -169,7 +171,7 @@ export function buildImportPlan<Type extends CsvRecordType>(
     newRows,
     duplicateRows,
     skippedLines,
-    newEngines,
+    newEngines: newEngines.filter(engine => usedEngineIds.has(engine.id)),
     boatIdByName,
     engineAssignments,
     usesMeterHours,

@@ -22,6 +22,7 @@ import {
 import {
   addAdjustment,
   findColumn,
+  getValueText,
   listColumns,
   requireCell,
   type RowContext,
@@ -50,16 +51,23 @@ export const DRAFT_READERS: {
   reminder: readReminder,
 };
 
-function readName(row: RowContext, field: 'boat' | 'engine'): string | null {
-  return readText(row, findColumn(row, field));
+function readBoatName(row: RowContext): string | null {
+  return readText(row, findColumn(row, 'boat'));
+}
+
+function readEngineName(
+  row: RowContext,
+  engineIndex: number = 0,
+): string | null {
+  const column = listColumns(row, 'engine')[engineIndex];
+  return getValueText(row, column) === '' ? null : readText(row, column);
 }
 
 /** The nth engine column names the engine of the nth hours column. Without one, its header does. */
 function readEngineHours(row: RowContext): (HoursDraft & {column: Column})[] {
-  const engineColumns = listColumns(row, 'engine');
   return listColumns(row, 'engineHours').flatMap((column, index) => {
     const hours = readHours(row, column);
-    const engineName = readText(row, engineColumns[index]) ?? column.engineName;
+    const engineName = readEngineName(row, index) ?? column.engineName;
     return hours === null ? [] : [{engineName, hours, column}];
   });
 }
@@ -74,8 +82,8 @@ function readService(row: RowContext): ServiceDraft {
     keepCellInNotes(row, column);
   }
   return {
-    boatName: readName(row, 'boat'),
-    engineName: reading?.engineName ?? readName(row, 'engine'),
+    boatName: readBoatName(row),
+    engineName: reading?.engineName ?? readEngineName(row),
     date,
     title,
     kind: readEnum(row, 'kind', findKind, 'unknownKind') ?? 'routine',
@@ -93,7 +101,7 @@ function readExpense(row: RowContext): ExpenseDraft {
     throw new CsvRowError('zeroAmount', findColumn(row, 'amount'));
   }
   return {
-    boatName: readName(row, 'boat'),
+    boatName: readBoatName(row),
     date,
     amountCents: requireCell(cents, row, 'amount'),
     currency,
@@ -110,7 +118,7 @@ function readTrip(row: RowContext): TripDraft {
   const end = readPosition(row, 'endLat', 'endLng');
   const {cents, currency} = readMoney(row, 'fuelCost');
   return {
-    boatName: readName(row, 'boat'),
+    boatName: readBoatName(row),
     startAt,
     endAt,
     fromName: findColumn(row, 'fromName')
@@ -150,8 +158,8 @@ function readReminder(row: RowContext): ReminderDraft {
     throw new CsvRowError('repeatWithoutDue');
   }
   return {
-    boatName: readName(row, 'boat'),
-    engineName: readName(row, 'engine'),
+    boatName: readBoatName(row),
+    engineName: readEngineName(row),
     title,
     dueDate,
     dueHours,

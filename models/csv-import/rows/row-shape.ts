@@ -27,13 +27,25 @@ export function findShapeError(
   if (hasExtraCells(cells, table)) {
     return 'extraCells';
   }
-  // In a notes or place column, "Total" can be the fuel station.
-  const hasTotalLabel = mapping.some(
+  return isLabelledTotal(cells, mapping) ? 'totalRow' : null;
+}
+
+/** Whether a row holds only figures and "Total". In a notes or place column, that can be the fuel station. */
+function isLabelledTotal(
+  cells: readonly string[],
+  mapping: ColumnMapping,
+): boolean {
+  const labelIndex = mapping.findIndex(
     (field, index) =>
       (field === 'title' || field === 'category') &&
       TOTAL_LABEL.test(cells[index] ?? ''),
   );
-  return hasTotalLabel ? 'totalRow' : null;
+  return (
+    labelIndex >= 0 &&
+    cells.every(
+      (cell, index) => index === labelIndex || cell === '' || /\d/.test(cell),
+    )
+  );
 }
 
 /** Blank cells past the header are harmless, unless an unquoted `12,50` pushed them there. */

@@ -9,19 +9,26 @@ import {
   collectDecimalEvidence,
   decideFormats,
   type FormatAmbiguity,
+  type FormatDecision,
 } from '../column-formats';
 import type {ColumnMapping} from '../column-mapping';
 import {findEngineSide, getHeaderEngineName} from '../engine-names';
 import {DATE_FIELDS, isNumberField, UNITS_BY_FIELD} from '../field-kinds';
+import {listTitleCurrencyTokens} from '../header-units';
 import type {CsvImportOptions} from '../import-options';
 import {listColumnCells, type CsvTable} from '../read-table';
 import {getMatchKey, splitTokens} from '../tokens';
 
-/** A mapped column, with what its header and cells say about its format. */
-export interface Column {
+const DOTTED_DATE = /^\D*\d+\./;
+
+interface MappedColumn {
   index: number;
   field: CsvField;
   header: string;
+}
+
+/** A mapped column, with what its header and cells say about its format. */
+export interface Column extends MappedColumn {
   dateOrder: DateOrder;
   decimalMark: DecimalMark;
   currencyTokens: readonly string[];
@@ -64,36 +71,17 @@ export function createTableContext(
     const field = mapping[index];
     return field ? [{index, field, header}] : [];
   });
-  const dateOrders = decideFormats(
-    new Map(
-      mappedColumns
-        .filter(({field}) => DATE_FIELDS.includes(field))
-        .map(({index, header}) => [
-          index,
-          collectDateEvidence(listColumnCells(table, index), header),
-        ]),
-    ),
-    getLocaleDateOrder(options.locale),
-    options.dateOrder,
-  );
-  const decimalMarks = decideFormats(
-    new Map(
-      mappedColumns
-        .filter(({field}) => isNumberField(field))
-        .map(({index}) => [
-          index,
-          collectDecimalEvidence(listColumnCells(table, index)),
-        ]),
-    ),
-    getLocaleDecimalMark(options.locale),
-    options.decimalMark,
-  );
-
+  const dateOrders = decideDateOrders(table, mappedColumns, options);
+  const decimalMarks = decideDecimalMarks(table, mappedColumns, options);
+  const titleCurrencyTokens = mapping.includes('currency')
+    ? []
+    : listTitleCurrencyTokens(table.rowsAboveHeader);
   const hoursColumnCount = mapping.filter(
     field => field === 'engineHours',
   ).length;
   const columns = mappedColumns.map(({index, field, header}): Column => {
     const headerTokens = splitTokens(header);
+    const currencyTokens = headerTokens.filter(isCurrencyToken);
     const units = UNITS_BY_FIELD[field];
     const namesEngine =
       hoursColumnCount > 1 || findEngineSide(header) !== undefined;
@@ -103,7 +91,8 @@ export function createTableContext(
       header,
       dateOrder: dateOrders.formatByColumnIndex.get(index) ?? 'dayFirst',
       decimalMark: decimalMarks.formatByColumnIndex.get(index) ?? '.',
-      currencyTokens: headerTokens.filter(isCurrencyToken),
+      currencyTokens:
+        currencyTokens.length > 0 ? currencyTokens : titleCurrencyTokens,
       unitFactor: units && findHeaderUnitFactor(headerTokens, units),
       engineName: namesEngine ? getHeaderEngineName(header) : null,
     };
@@ -123,4 +112,48 @@ export function createTableContext(
       hasUnitlessFuel: false,
     },
   };
+}
+
+function decideDateOrders(
+  table: CsvTable,
+  columns: readonly MappedColumn[],
+  {locale, dateOrder}: CsvImportOptions,
+): FormatDecision<DateOrder> {
+  const evidenceByColumnIndex = new Map(
+    columns
+      .filter(({field}) => DATE_FIELDS.includes(field))
+      .map(({index, header}) => [
+        index,
+        collectDateEvidence(listColumnCells(table, index), header),
+      ]),
+  );
+  // No locale that puts the month first writes dates with full stops.
+  const isDotted = [...evidenceByColumnIndex.values()].some(({unsettledText}) =>
+    DOTTED_DATE.test(unsettledText ?? ''),
+  );
+  return decideFormats(
+    evidenceByColumnIndex,
+    isDotted ? 'dayFirst' : getLocaleDateOrder(locale),
+    dateOrder,
+  );
+}
+
+function decideDecimalMarks(
+  table: CsvTable,
+  columns: readonly MappedColumn[],
+  {locale, decimalMark}: CsvImportOptions,
+): FormatDecision<DecimalMark> {
+  const evidenceByColumnIndex = new Map(
+    columns
+      .filter(({field}) => isNumberField(field))
+      .map(({index}) => [
+        index,
+        collectDecimalEvidence(listColumnCells(table, index)),
+      ]),
+  );
+  return decideFormats(
+    evidenceByColumnIndex,
+    getLocaleDecimalMark(locale),
+    decimalMark,
+  );
 }
