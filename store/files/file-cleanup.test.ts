@@ -7,6 +7,7 @@ import {
   type FileAccount,
 } from '../../__tests__/support/file-account';
 import {flushPromises} from '../../__tests__/support/flush-promises';
+import {BOAT_ID} from '../../__tests__/support/record-builders';
 import {
   openTestAccount,
   TEST_EMAIL,
@@ -63,6 +64,30 @@ describe('a deleted attachment', () => {
 
     await deleteAttachment(otherPhone, fileId);
     await advanceClock(otherPhone, SYNC_DELAY_MS);
+    await advanceClock(account, SYNC_DELAY_MS);
+
+    expect(countFiles()).toEqual({device: 0, server: 0});
+  });
+});
+
+describe('a deleted boat', () => {
+  beforeEach(async () => {
+    const fileId = await attachReceipt(account);
+    await advanceClock(account, SYNC_DELAY_MS);
+    await account.store.dispatch(
+      tryCommitChanges([
+        removeRecord('boat', BOAT_ID),
+        removeRecord('attachment', fileId),
+      ]),
+    );
+    await flushPromises();
+  });
+
+  it('keeps its files on the server until it syncs', () => {
+    expect(countFiles()).toEqual({device: 0, server: 1});
+  });
+
+  it('has no file left after it syncs', async () => {
     await advanceClock(account, SYNC_DELAY_MS);
 
     expect(countFiles()).toEqual({device: 0, server: 0});

@@ -65,13 +65,21 @@ export function removeOrphanedFiles(): AppThunk<Promise<void>> {
   };
 }
 
+/**
+ * Omits the files of a deleted boat. Its tombstone deletes them, except those
+ * that another device has meanwhile moved to another boat.
+ */
 export function listRemovedStorageKeys(
   previousState: RootState,
   changes: readonly Change[],
 ): string[] {
-  return changes
-    .filter(change => change.operation === 'remove')
-    .flatMap(({id}) => selectFileRecord(previousState, id)?.storageKey ?? []);
+  const removedIds = new Set(
+    changes.filter(({operation}) => operation === 'remove').map(({id}) => id),
+  );
+  return [...removedIds]
+    .flatMap(id => selectFileRecord(previousState, id) ?? [])
+    .filter(file => !removedIds.has(file.boatId))
+    .flatMap(file => file.storageKey ?? []);
 }
 
 /** A failed request is not repeated, because the record's tombstone also deletes the file. */
