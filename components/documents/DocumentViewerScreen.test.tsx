@@ -132,8 +132,11 @@ it('says that the other phone has not uploaded a page', async () => {
 });
 
 describe('a damaged local file', () => {
+  let services: FakeServices;
+
   beforeEach(async () => {
-    const {fileStorage} = (await renderDocument()).services;
+    ({services} = await renderDocument());
+    const {fileStorage} = services;
     for (const path of fileStorage.listStoredFiles()) {
       fileStorage.writeBytes(fileStorage.resolveUri(path), new Uint8Array(8));
     }
@@ -142,6 +145,13 @@ describe('a damaged local file', () => {
 
   it('is reported', () => {
     expect(screen.getByText('Can’t show this file')).toBeVisible();
+  });
+
+  it('can still be shared when downloading it again fails', async () => {
+    services.fileTransfer.setFailure(new ConnectionError('Interrupted'));
+    await pressButton('Download again');
+
+    expect(screen.getByRole('button', {name: 'Share'})).toBeEnabled();
   });
 
   it('can be downloaded again', async () => {

@@ -5,9 +5,8 @@ import type {Unsubscribe} from '../../services/subscription';
 import {selectMissingPages} from '../documents/document-selectors';
 import type {AppThunk, RootState, TaskContext} from '../store-types';
 import {selectFileRecord, selectLocalFile} from './file-selectors';
-import {localFilesRemoved} from './local-files-reducer';
 import {startTransferQueue, type TransferOptions} from './transfer-queue';
-import {backoffsReset, selectRequestedFileIds} from './transfers-slice';
+import {selectRequestedFileIds} from './transfers-slice';
 import {tryCommitChanges} from './try-commit-changes';
 
 const selectDownloadablePageIds = createSelector(
@@ -45,9 +44,21 @@ export function downloadFile(
   fileId: string,
   options: TransferOptions,
 ): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!selectLocalFile(getState(), fileId)) {
+      await dispatch(storeServerCopy(fileId, options));
+    }
+  };
+}
+
+/** Replaces an existing local file only once the download is complete. */
+export function storeServerCopy(
+  fileId: string,
+  options: TransferOptions,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, {api, services, storageNamespace}) => {
     const file = selectFileRecord(getState(), fileId);
-    if (!file?.storageKey || selectLocalFile(getState(), fileId)) {
+    if (!file?.storageKey) {
       return;
     }
     const temporaryUri = await api.downloadFile({
@@ -62,15 +73,5 @@ export function downloadFile(
         addLocalFile({id: fileId, relativePath, uploadState: 'done'}),
       ]),
     );
-  };
-}
-
-/** Retries a failed download, or replaces an unreadable copy. A file that is not uploaded is kept. */
-export function repeatDownload(fileId: string): AppThunk {
-  return (dispatch, getState) => {
-    if (selectLocalFile(getState(), fileId)?.uploadState === 'done') {
-      dispatch(localFilesRemoved([fileId]));
-    }
-    dispatch(backoffsReset([fileId]));
   };
 }

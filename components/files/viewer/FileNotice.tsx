@@ -6,7 +6,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {repeatDownload} from '../../../store/files/download-queue';
+import {backoffsReset} from '../../../store/files/transfers-slice';
 import {createThemedStyles} from '../../../styles/theme';
 import {useAppDispatch} from '../../common/app-hooks';
 import {Button} from '../../common/Button';
@@ -48,26 +48,31 @@ export function FileNotice({reason, children}: FileNoticeProps): ReactElement {
   );
 }
 
+export function ProgressNotice({fraction}: {fraction: number}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <FileNotice reason="downloading">
+      <ProgressBar
+        fraction={fraction}
+        accessibilityLabel={t('files.unavailable.downloading.title')}
+      />
+    </FileNotice>
+  );
+}
+
 export function DownloadNotice({fileId}: {fileId: string}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const status = useDownloadStatus(fileId);
   switch (status.state) {
     case 'downloading':
-      return (
-        <FileNotice reason="downloading">
-          <ProgressBar
-            fraction={status.fraction}
-            accessibilityLabel={t('files.unavailable.downloading.title')}
-          />
-        </FileNotice>
-      );
+      return <ProgressNotice fraction={status.fraction} />;
     case 'failed':
       return (
         <FileNotice reason={status.failure}>
           <Button
             label={t('common.tryAgain')}
-            onPress={() => dispatch(repeatDownload(fileId))}
+            onPress={() => dispatch(backoffsReset([fileId]))}
           />
         </FileNotice>
       );

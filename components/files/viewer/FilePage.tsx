@@ -1,19 +1,11 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {isPdf, type ViewableFile} from '../../../models/files/file-record';
 import type {Size} from '../../../models/files/zoom';
-import {selectCanReachServer} from '../../../store/device/device-slice';
-import {repeatDownload} from '../../../store/files/download-queue';
-import {selectLocalFile} from '../../../store/files/file-selectors';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useServices,
-} from '../../common/app-hooks';
-import {Button} from '../../common/Button';
+import {useServices} from '../../common/app-hooks';
 import {useFileUri} from '../file-hooks';
-import {DownloadNotice, FileNotice} from './FileNotice';
+import {DownloadNotice} from './FileNotice';
+import {UnreadableNotice} from './UnreadableNotice';
 import {ZoomableView} from './ZoomableView';
 
 interface FilePageProps {
@@ -45,7 +37,12 @@ function LocalFilePage({
   const {views} = useServices();
   const [isUnreadable, setIsUnreadable] = useState(false);
   if (isUnreadable) {
-    return <UnreadableNotice fileId={file.id} />;
+    return (
+      <UnreadableNotice
+        fileId={file.id}
+        onReplaced={() => setIsUnreadable(false)}
+      />
+    );
   }
   if (isPdf(file)) {
     return (
@@ -67,27 +64,6 @@ function LocalFilePage({
         style={styles.content}
       />
     </ZoomableView>
-  );
-}
-
-function UnreadableNotice({fileId}: {fileId: string}): ReactElement {
-  const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const canDownload = useAppSelector(
-    state =>
-      selectCanReachServer(state) &&
-      selectLocalFile(state, fileId)?.uploadState === 'done',
-  );
-  return (
-    <FileNotice reason="unreadable">
-      {canDownload && (
-        <Button
-          variant="tonal"
-          label={t('files.viewer.downloadAgain')}
-          onPress={() => dispatch(repeatDownload(fileId))}
-        />
-      )}
-    </FileNotice>
   );
 }
 
