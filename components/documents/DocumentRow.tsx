@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {canRetryUpload} from '../../models/files/transfer-status';
 import {capitalizeText} from '../../models/formatters';
 import type {Document} from '../../models/records';
 import {
@@ -30,6 +31,9 @@ import {
 import {useValidityText} from './use-validity-text';
 
 const THUMBNAIL_WIDTH = 40;
+// Beyond these limits, a badge beside the title would break its words.
+const MIN_INLINE_BADGE_WIDTH = 360;
+const MAX_INLINE_BADGE_TITLE_LENGTH = 24;
 
 export const DocumentRow = memo(function ({
   document,
@@ -38,6 +42,7 @@ export const DocumentRow = memo(function ({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {width} = useWindowDimensions();
   const {id, boatId, title, type} = document;
   const pages = useOwnerAttachments(id);
   const uploadStatus = useUploadStatus(pages);
@@ -76,7 +81,15 @@ export const DocumentRow = memo(function ({
             />
           )
         }
-        action={<RetryUploadButton files={pages} name={title} />}
+        isTrailingStacked={
+          width < MIN_INLINE_BADGE_WIDTH ||
+          title.length > MAX_INLINE_BADGE_TITLE_LENGTH
+        }
+        action={
+          canRetryUpload(uploadStatus) && (
+            <RetryUploadButton files={pages} name={title} />
+          )
+        }
         onPress={() => navigation.navigate('DocumentViewer', {documentId: id})}
       />
       {(isUnavailable || uploadStatus.state !== 'done') && (

@@ -59,6 +59,12 @@ describe('with an expired licence and a valid policy', () => {
     expect(screen.getByText('Expired 14 days ago.')).toBeVisible();
   });
 
+  it('opens a prefilled renewal from Home', async () => {
+    await pressButton('Renew Radio licence');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Radio licence');
+  });
+
   it('groups the list by type', async () => {
     await openTab('Documents');
 

@@ -8,7 +8,6 @@ import {
 import {selectToday} from '../../store/device/device-slice';
 import {selectUrgentDocuments} from '../../store/documents/document-selectors';
 import {selectRowBoatName} from '../../store/records/boat-selection';
-import {useHasLargeText} from '../../styles/theme';
 import {useAppSelector, useFormatters} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
@@ -61,7 +60,6 @@ const ExpiringDocumentRow = memo(function ({
   const {t} = useTranslation();
   const {formatShortDate} = useFormatters();
   const navigation = useNavigation();
-  const hasLargeText = useHasLargeText();
   const today = useAppSelector(selectToday);
   const {id, boatId, title, expiryDate} = document;
   const boatName = useAppSelector(state => selectRowBoatName(state, boatId));
@@ -82,19 +80,16 @@ const ExpiringDocumentRow = memo(function ({
           {` · ${joinDetails(formatShortDate(expiryDate, today), boatName)}`}
         </>
       }
-      // Large text needs the width, and the viewer offers Renew too.
       action={
-        !hasLargeText && (
-          <Button
-            variant="tonal"
-            size="small"
-            label={t('documents.renew')}
-            accessibilityLabel={t('documents.renewNamed', {title})}
-            onPress={() =>
-              navigation.navigate('DocumentEdit', {previousDocumentId: id})
-            }
-          />
-        )
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('documents.renew')}
+          accessibilityLabel={t('documents.renewNamed', {title})}
+          onPress={() =>
+            navigation.navigate('DocumentEdit', {previousDocumentId: id})
+          }
+        />
       }
       onPress={() => navigation.navigate('DocumentViewer', {documentId: id})}
     />

@@ -4,6 +4,7 @@ import {
   CARD_PADDING,
   CONTENT_COLUMN,
   MIN_TOUCH_SIZE,
+  SPACING,
 } from '../../styles/metrics';
 import {useUploadStatus} from './file-hooks';
 import {RetryUploadButton, UploadStatusLine} from './UploadStatusLine';
@@ -43,5 +44,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: CARD_PADDING,
   },
-  status: {flex: 1},
+  status: {flex: 1, paddingVertical: SPACING.sm},
 });

@@ -34,7 +34,7 @@ export const files = {
     retry: 'Retry uploading {{name}}',
   },
   uploadFailures: {
-    connection: 'Upload failed. The file is safe on this phone.',
+    connection: 'Upload failed. Still on this phone.',
     quotaExceeded: 'Not backed up: your account’s storage is full.',
     tooLarge: 'Not backed up: the file is too large for the server.',
     unreadable: 'Not backed up: the file is no longer on this phone.',
