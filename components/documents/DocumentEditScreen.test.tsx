@@ -135,7 +135,7 @@ describe('a renewed document', () => {
   });
 
   it('is followed by one that expires a year later', () => {
-    expect(screen.getByText('until 4 Jul 2028')).toBeVisible();
+    expect(screen.getByText('Until 4 Jul 2028')).toBeVisible();
   });
 
   it('has no badge', () => {

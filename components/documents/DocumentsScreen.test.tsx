@@ -85,7 +85,7 @@ describe('with an expired licence and a valid policy', () => {
       await openTab('Documents');
       await fillTextField('Search documents', query);
 
-      expect(screen.getByRole('button', {name: /until/})).toHaveTextContent(
+      expect(screen.getByRole('button', {name: /Until/})).toHaveTextContent(
         /^Försäkring/,
       );
     },
