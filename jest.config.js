@@ -22,7 +22,11 @@ function createProject(platform, testMatch) {
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     testMatch,
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      '<rootDir>/e2e/',
+      '<rootDir>/__tests__/server/',
+    ],
     modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server)/'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/setup.ts'],
     transform: {'\\.(jsx|mjs)$': 'babel-jest'},

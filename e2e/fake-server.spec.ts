@@ -48,6 +48,12 @@ const SCENARIOS = {
     buildDelete('boat', boat),
     buildWrite('engine', engine, 2),
   ],
+  'a move off a deleted boat, before and after pulling its tombstone': [
+    buildWrite('boat', otherBoat),
+    buildDelete('boat', boat),
+    buildWrite('engine', {...engine, boatId: otherBoat.id}, 2),
+    buildWrite('engine', {...engine, boatId: otherBoat.id}, 6),
+  ],
 };
 
 function connectToFakeServer() {

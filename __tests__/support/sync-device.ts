@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import type {AxiosRequestConfig} from 'axios';
 import {createFakeServices, type FakeServices} from '../../dev/fakes';
 import {compareStrings} from '../../models/collections';
@@ -19,13 +20,14 @@ import {
   selectRecords,
 } from '../../store/records/record-selectors';
 import type {SessionManager} from '../../store/session/session-manager';
-import {flushPromises} from './flush-promises';
 import {
   createSignedInServices,
   getOpenSession,
   launchSession,
   type TestAccountOptions,
 } from './test-account';
+
+const POLL_INTERVAL_MS = 1;
 
 /** Each hook runs for the first push of one sync. A hook that throws fails the request. */
 export interface PushHooks {
@@ -134,7 +136,7 @@ export class SyncDevice {
 
   private async waitUntilIdle() {
     do {
-      await flushPromises();
+      await setTimeout(POLL_INTERVAL_MS);
     } while (this.store.getState().syncActivity.isSyncing);
   }
 }
