@@ -8,6 +8,7 @@ import {
 import {changesCommitted} from '../records/commit-changes';
 import {selectAlertSettings} from '../settings/settings-slice';
 import type {RootState, TaskContext} from '../store-types';
+import {selectIsRestored} from '../sync/sync-slice';
 import {selectNeedsAlerts} from './alert-selectors';
 import {buildHoursNotification, planNotifications} from './notification-plan';
 import {createNotificationScheduler} from './notification-scheduler';
@@ -96,7 +97,7 @@ export function startNotificationsTask({
     predicate: (action, state, previousState) =>
       hasReadingChange(state, previousState) &&
       selectAlertSettings(state).maintenance &&
-      changesCommitted.match(action),
+      (changesCommitted.match(action) || selectIsRestored(previousState)),
     effect(_action, {getOriginalState}) {
       const notification = buildHoursNotification(
         getOriginalState(),
