@@ -21,7 +21,8 @@ import {CheckboxRow} from '../common/CheckboxRow';
 import {GroupHeading} from '../common/Headings';
 import {joinDetails} from '../common/join-details';
 import {Row} from '../common/Row';
-import {SuccessorPreview} from './SuccessorPreview';
+import {RepeatOriginButton, SuccessorPreview} from './SuccessorPreview';
+import {useNextDueText} from './use-next-due-text';
 
 const COLLAPSED_ROW_COUNT = 4;
 
@@ -36,6 +37,7 @@ export function CompletionFields({
 }: CompletionFieldsProps): ReactElement {
   const store = useAppStore();
   const formatters = useFormatters();
+  const getNextDueText = useNextDueText();
   const {control, getValues, setValue} = useFormContext<ServiceFormValues>();
   const [boatId, engineId] = useWatch({control, name: ['boatId', 'engineId']});
   const {field} = useController({control, name: 'reminderIds'});
@@ -46,14 +48,13 @@ export function CompletionFields({
     boatId,
     engineId,
   }).filter(({reminder}) => reminder.id !== mainReminderId);
-  const repeatingReminders = field.value
-    .flatMap(
-      id => statuses.find(({reminder}) => reminder.id === id)?.reminder ?? [],
-    )
-    .filter(
-      ({repeatMonths, repeatHours}) =>
-        repeatMonths !== null || repeatHours !== null,
-    );
+  const checkedReminders = statuses
+    .map(({reminder}) => reminder)
+    .filter(({id}) => field.value.includes(id));
+  const mainReminder = checkedReminders.find(({id}) => id === mainReminderId);
+  const mainNextDueText = mainReminder && getNextDueText(mainReminder);
+  const mainRepeatsByDate =
+    mainReminder !== undefined && repeatsByDate(mainReminder);
 
   function prefillHours(): void {
     const state = store.getState();
@@ -78,12 +79,12 @@ export function CompletionFields({
 
   return (
     <>
-      {repeatingReminders.length > 0 && (
+      {mainNextDueText ? (
         <SuccessorPreview
-          reminders={repeatingReminders}
-          showsTitles={repeatingReminders.some(({id}) => id !== mainReminderId)}
+          text={mainNextDueText}
+          hasOriginChoice={mainRepeatsByDate}
         />
-      )}
+      ) : null}
       {otherStatuses.length > 0 && (
         <AlsoDoneList
           statuses={otherStatuses}
@@ -91,8 +92,15 @@ export function CompletionFields({
           onToggle={toggleReminder}
         />
       )}
+      {!mainRepeatsByDate && checkedReminders.some(repeatsByDate) && (
+        <RepeatOriginButton />
+      )}
     </>
   );
+}
+
+function repeatsByDate(reminder: Reminder): boolean {
+  return reminder.repeatMonths !== null;
 }
 
 interface AlsoDoneListProps {
@@ -109,12 +117,27 @@ function AlsoDoneList({
   const {t} = useTranslation();
   const formatters = useFormatters();
   const today = useAppSelector(selectToday);
+  const getNextDueText = useNextDueText();
   const [isExpanded, setIsExpanded] = useState(false);
   const hiddenCount = statuses.length - COLLAPSED_ROW_COUNT;
   const isCollapsed = !isExpanded && hiddenCount > 1;
   const visibleStatuses = isCollapsed
     ? statuses.slice(0, COLLAPSED_ROW_COUNT)
     : statuses;
+
+  function getDescription(status: ReminderStatus): string {
+    const {reminder, state} = status;
+    const nextDueText = checkedIds.includes(reminder.id)
+      ? getNextDueText(reminder)
+      : null;
+    return (
+      nextDueText ??
+      joinDetails(
+        t(`maintenance.states.${state}`),
+        formatStateDetail(status, today, t, formatters),
+      )
+    );
+  }
 
   return (
     <>
@@ -124,10 +147,7 @@ function AlsoDoneList({
           <CheckboxRow
             key={status.reminder.id}
             label={status.reminder.title}
-            description={joinDetails(
-              t(`maintenance.states.${status.state}`),
-              formatStateDetail(status, today, t, formatters),
-            )}
+            description={getDescription(status)}
             isChecked={checkedIds.includes(status.reminder.id)}
             onChange={isChecked => onToggle(status.reminder, isChecked)}
           />

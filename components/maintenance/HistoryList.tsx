@@ -1,11 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Wrench from 'lucide-react-native/icons/wrench';
-import {
-  useDeferredValue,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useDeferredValue, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getIsoYear} from '../../models/dates';
 import type {ServiceRecord} from '../../models/records';
@@ -19,7 +14,7 @@ import {RecordList} from '../common/list/RecordList';
 import {SearchField} from '../common/SearchField';
 import {ServiceRow} from './ServiceRow';
 
-export function HistoryList({header}: {header: ReactNode}): ReactElement {
+export function HistoryList(): ReactElement {
   const {t} = useTranslation();
   const {formatMoney, formatNumber} = useFormatters();
   const [query, setQuery] = useState('');
@@ -52,16 +47,13 @@ export function HistoryList({header}: {header: ReactNode}): ReactElement {
       getGroupKey={service => getIsoYear(service.date)}
       getGroupTitle={getYearTitle}
       header={
-        <>
-          {header}
-          {isSearchable && (
-            <SearchField
-              label={t('maintenance.history.search')}
-              query={query}
-              onChange={setQuery}
-            />
-          )}
-        </>
+        isSearchable && (
+          <SearchField
+            label={t('maintenance.history.search')}
+            query={query}
+            onChange={setQuery}
+          />
+        )
       }
       footer={<ListTotals totals={totals} />}
       emptyState={

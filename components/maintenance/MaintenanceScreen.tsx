@@ -1,10 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
   selectActiveBoats,
   selectBoats,
 } from '../../store/records/boat-selection';
+import {CONTENT_COLUMN, SPACING} from '../../styles/metrics';
 import {useAppSelector, useServices} from '../common/app-hooks';
 import {BoatSwitcher} from '../common/BoatSwitcher';
 import {NoBoatState} from '../common/NoBoatState';
@@ -29,7 +31,6 @@ export function MaintenanceScreen({
   const hasBoat = useAppSelector(selectBoats).length > 0;
   const hasActiveBoat = useAppSelector(selectActiveBoats).length > 0;
   const section = route.params?.section ?? 'upcoming';
-  const SectionList = section === 'upcoming' ? UpcomingList : HistoryList;
 
   async function openAddMenu(): Promise<void> {
     const routeName = await dialogs.showActionSheet({
@@ -44,18 +45,6 @@ export function MaintenanceScreen({
       navigation.navigate(routeName, {});
     }
   }
-
-  const sectionControl = (
-    <SegmentedControl
-      label={t('common.tabs.maintenance')}
-      options={SECTIONS.map(value => ({
-        value,
-        label: t(`maintenance.sections.${value}`),
-      }))}
-      value={section}
-      onChange={value => navigation.setParams({section: value})}
-    />
-  );
 
   return (
     <Screen
@@ -72,7 +61,20 @@ export function MaintenanceScreen({
       headerBottom={<BoatSwitcher />}>
       <PermissionBanner shape="strip" />
       {hasBoat ? (
-        <SectionList header={sectionControl} />
+        <>
+          <View style={styles.sectionControl}>
+            <SegmentedControl
+              label={t('common.tabs.maintenance')}
+              options={SECTIONS.map(value => ({
+                value,
+                label: t(`maintenance.sections.${value}`),
+              }))}
+              value={section}
+              onChange={value => navigation.setParams({section: value})}
+            />
+          </View>
+          {section === 'upcoming' ? <UpcomingList /> : <HistoryList />}
+        </>
       ) : (
         <ScrollContent>
           <NoBoatState message={t('maintenance.noBoat')} />
@@ -81,3 +83,12 @@ export function MaintenanceScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionControl: {
+    ...CONTENT_COLUMN,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+});

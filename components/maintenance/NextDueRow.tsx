@@ -23,9 +23,10 @@ export const NextDueRow = memo(function ({
   const navigation = useNavigation();
   const formatters = useFormatters();
   const today = useAppSelector(selectToday);
+  const ownerLabel = useOwnerLabel(reminder);
   const details = joinDetails(
     formatStateDetail(status, today, t, formatters),
-    useOwnerLabel(reminder),
+    ownerLabel,
   );
   const params = {reminderId: reminder.id};
 
@@ -48,7 +49,7 @@ export const NextDueRow = memo(function ({
           size="small"
           label={t('maintenance.nextDue.done')}
           accessibilityLabel={t('maintenance.nextDue.doneLabel', {
-            title: reminder.title,
+            title: joinDetails(reminder.title, ownerLabel),
           })}
           onPress={() => navigation.navigate('ServiceEdit', params)}
         />

@@ -79,8 +79,9 @@ function Measures({
   const {t} = useTranslation();
   const {formatShortDate} = useFormatters();
   const today = useAppSelector(selectToday);
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.measures}>
+    <View style={hasLargeText ? styles.stackedMeasures : styles.measures}>
       {byHours && (
         <Measure
           state={byHours.state}
@@ -111,8 +112,9 @@ interface MeasureProps {
 function Measure({state, label, fraction}: MeasureProps): ReactElement {
   const isUrgent = state !== 'upcoming';
   const {tone} = STATE_APPEARANCE[state];
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.measure}>
+    <View style={[styles.measure, !hasLargeText && styles.column]}>
       <AppText
         variant={isUrgent ? 'label' : 'caption'}
         color={isUrgent ? tone : 'textMuted'}>
@@ -154,9 +156,11 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     marginBottom: SPACING.xs,
   },
-  text: {flexShrink: 1, maxWidth: '100%'},
+  text: {flexShrink: 1, minWidth: 0, maxWidth: '100%'},
   measures: {flexDirection: 'row', gap: SPACING.lg, marginTop: 6},
-  measure: {flex: 1, justifyContent: 'space-between', gap: SPACING.xs},
+  stackedMeasures: {gap: SPACING.sm, marginTop: 6},
+  column: {flex: 1},
+  measure: {justifyContent: 'space-between', gap: SPACING.xs},
   forecast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -62,11 +62,12 @@ export function ServiceEditScreen({
   const engine = useRecord('engine', engineId);
   const engines = useAppSelector(state => selectBoatEngines(state, boatId));
   const hasCost = (parseDecimalInput(costText, locale.formatTag) ?? 0) > 0;
-  // The reminder that is being marked done decides the boat and the engine.
-  const isOwnerFixed = isNew && service.reminderId !== null;
+  // A reminder that is being marked done decides the boat, and the engine if it has one.
+  const isBoatFixed = isNew && service.reminderId !== null;
+  const isEngineFixed = isBoatFixed && service.engineId !== null;
 
   function handleEngineChange(nextEngineId: string | null): void {
-    setValue('reminderIds', []);
+    form.resetField('reminderIds');
     if (nextEngineId === null) {
       setValue('engineHours', '');
     }
@@ -75,7 +76,7 @@ export function ServiceEditScreen({
   function handleBoatChange(nextBoatId: string): void {
     setValue('engineId', selectDefaultEngineId(store.getState(), nextBoatId));
     setValue('engineHours', '');
-    setValue('reminderIds', []);
+    form.resetField('reminderIds');
   }
 
   async function saveService(output: ServiceFormOutput): Promise<void> {
@@ -115,7 +116,7 @@ export function ServiceEditScreen({
           nextField={engine ? 'engineHours' : 'costCents'}
         />
         <Columns>
-          {isOwnerFixed ? (
+          {isBoatFixed ? (
             <LabeledValue label={t('common.boat')} value={boat?.name ?? null} />
           ) : (
             <BoatField
@@ -137,7 +138,7 @@ export function ServiceEditScreen({
         }))}
       />
       <Card>
-        {!isOwnerFixed && engines.length > 0 && (
+        {!isEngineFixed && engines.length > 0 && (
           <EngineField
             control={control}
             name="engineId"

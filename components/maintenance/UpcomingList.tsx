@@ -1,11 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import {
-  useDeferredValue,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useDeferredValue, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ReminderCounts} from '../../models/maintenance/reminder-state';
 import {selectUpcomingList} from '../../store/maintenance/list-selectors';
@@ -20,7 +15,7 @@ import {SearchField} from '../common/SearchField';
 import {ReminderRow} from './ReminderRow';
 import {useStarterSchedule} from './use-starter-schedule';
 
-export function UpcomingList({header}: {header: ReactNode}): ReactElement {
+export function UpcomingList(): ReactElement {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -41,16 +36,13 @@ export function UpcomingList({header}: {header: ReactNode}): ReactElement {
           : null
       }
       header={
-        <>
-          {header}
-          {isSearchable && (
-            <SearchField
-              label={t('maintenance.upcoming.search')}
-              query={query}
-              onChange={setQuery}
-            />
-          )}
-        </>
+        isSearchable && (
+          <SearchField
+            label={t('maintenance.upcoming.search')}
+            query={query}
+            onChange={setQuery}
+          />
+        )
       }
       footer={<ReminderTotals counts={counts} />}
       emptyState={

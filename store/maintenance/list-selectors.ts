@@ -8,11 +8,8 @@ import type {ReminderStatus} from '../../models/maintenance/reminder-state';
 import {buildUpcomingList} from '../../models/maintenance/upcoming-list';
 import type {ServiceRecord} from '../../models/records';
 import {createSearchFilter, normalizeSearchText} from '../../models/search';
-import {
-  filterByBoat,
-  selectBoats,
-  selectSelectedBoatId,
-} from '../records/boat-selection';
+import {selectBoatSearchTexts} from '../records/boat-search';
+import {filterByBoat, selectSelectedBoatId} from '../records/boat-selection';
 import {
   createNewestFirstSelector,
   selectRecords,
@@ -33,10 +30,10 @@ const selectQuery = (_state: RootState, query: string): string => query;
 
 /** The searchable name of each boat and the position of each engine, by ID. */
 const selectOwnerTextById = createSelector(
-  [selectBoats, (state: RootState) => selectRecords(state, 'engine')],
-  (boats, engines): ReadonlyMap<string | null, string> =>
+  [selectBoatSearchTexts, (state: RootState) => selectRecords(state, 'engine')],
+  (textByBoatId, engines): ReadonlyMap<string | null, string> =>
     new Map([
-      ...boats.map(({id, name}) => [id, normalizeSearchText(name)] as const),
+      ...textByBoatId,
       ...engines.map(
         ({id, position}) => [id, normalizeSearchText(position ?? '')] as const,
       ),

@@ -71,8 +71,8 @@ export const maintenance = {
     inHours: 'in {{hours, number}} h',
     byHours: 'by {{hours, number}} h',
     hoursReached: 'hours reached',
-    starterScheduleHint: 'The usual jobs for your boat, ready to tick.',
-    newReminderHint: 'Be told before a job is due, by date or engine hours.',
+    starterScheduleHint: 'Pick from the usual jobs.',
+    newReminderHint: 'By date or by engine hours.',
   },
   upcoming: {
     search: 'Search reminders',
@@ -113,9 +113,9 @@ export const maintenance = {
     whicheverFirst:
       'Set a date, engine hours or both. Whichever comes first makes the job due.',
     addEngine: 'Add an engine',
-    addEngineHint: 'Then you can be reminded by its hours too.',
+    addEngineHint: 'Get reminders by its hours too.',
     leadDays: 'Alert (days before)',
-    leadDaysHint: 'You’re alerted that morning, and again on the due date.',
+    leadDaysHint: 'A second alert follows on the due date.',
     markDone: 'Mark done',
     delete: 'Delete reminder',
     deleteTitle: 'Delete this reminder?',
@@ -137,8 +137,8 @@ export const maintenance = {
     showMore_one: 'Show {{count, number}} more',
     showMore_other: 'Show {{count, number}} more',
     nextDueDate: 'Next due {{date}}',
-    nextDueHours: 'Next due at {{hours, number}} h',
-    nextDueBoth: 'Next due {{date}} or at {{hours, number}} h',
+    nextDueHours: 'Next due at {{hours, number}}\u00a0h',
+    nextDueBoth: 'Next due {{date}} or at {{hours, number}}\u00a0h',
     countFrom: {
       serviceDate: 'Count from service date',
       dueDate: 'Count from due date',

@@ -1,3 +1,5 @@
+import {addMonths} from '../../../models/dates';
+import {getSuccessorId} from '../../../models/maintenance/reminder-completion';
 import type {Engine} from '../../../models/records';
 import type {AccountBuilder} from '../account-builder';
 import {
@@ -137,7 +139,8 @@ function addOilChange(builder: AccountBuilder, engine: Engine): void {
   }).id;
   builder.addReminder({
     ...repeatingTask,
-    dueDate: builder.getDate(123),
+    id: getSuccessorId(completedReminder),
+    dueDate: addMonths(date, 12),
     dueHours: 1250,
     createdAt: builder.getDateTime(-242),
   });
