@@ -44,6 +44,15 @@ textarea {
   outline: none;
 }
 
+/*
+ * A phone keeps the layout of a covered screen. The browser's stack removes it,
+ * and FlashList then measures each row as 0 high and renders all of them.
+ */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* In a wide window the root element is the phone's screen. A tablet in portrait is narrower. */
 @media (min-width: 1040px) {
   html {
