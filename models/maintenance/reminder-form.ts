@@ -32,7 +32,7 @@ export const REPEAT_MONTHS_LIMITS = {
   maxFractionDigits: 0,
 };
 export const REPEAT_HOURS_LIMITS = {...HOURS_LIMITS, minimum: 1};
-const LEAD_DAYS_LIMITS = {minimum: 0, maximum: 60, maxFractionDigits: 0};
+export const LEAD_DAYS_LIMITS = {minimum: 0, maximum: 60, maxFractionDigits: 0};
 
 export function createReminder(
   ids: Pick<Reminder, 'id' | 'boatId' | 'engineId'>,

@@ -13,6 +13,7 @@ import {
   launchSession,
   openTestAccount,
 } from '../../__tests__/support/test-account';
+import {createFakeServices} from '../../dev/fakes';
 import {
   removeRecord,
   upsertRecord,
@@ -20,6 +21,7 @@ import {
 } from '../../models/record-changes';
 import {commitChanges} from '../records/commit-changes';
 import {alertSettingsEdited} from '../settings/settings-slice';
+import {SYNC_DELAY_MS} from '../sync/sync-task';
 import {selectShowsPermissionBanner} from './alert-selectors';
 import {LAUNCH_RECONCILIATION_DELAY_MS} from './notifications-task';
 
@@ -51,6 +53,11 @@ function saveReading(hours: number, date = '2027-06-14') {
   return saveChanges(
     upsertRecord('engineHoursReading', buildReading({hours, date})),
   );
+}
+
+async function advanceToSync() {
+  account.services.clock.advanceBy(SYNC_DELAY_MS);
+  await flushPromises();
 }
 
 async function enterForeground() {
@@ -209,6 +216,22 @@ describe('a reminder due at 150 h', () => {
     await saveReading(151);
 
     expect(bodies).toEqual([]);
+  });
+
+  it('alerts for a reading that another phone has synced', async () => {
+    await advanceToSync();
+    const services = createFakeServices({server: account.services.server});
+    await openTestAccount({services});
+    await flushPromises();
+
+    await saveReading(151);
+    await advanceToSync();
+    services.clock.advanceBy(SYNC_DELAY_MS);
+    await flushPromises();
+
+    expect(services.notifications.listDisplayed()).toMatchObject([
+      {body: 'Sea Lark: Overdue by engine hours'},
+    ]);
   });
 
   it('gets one forecast alert, although the estimate moves after a restart', async () => {
