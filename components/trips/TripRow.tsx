@@ -7,7 +7,7 @@ import type {Trip} from '../../models/records';
 import {getDurationMinutes} from '../../models/trips/trip-times';
 import {selectRowBoatName} from '../../store/records/boat-selection';
 import {selectAccountSettings} from '../../store/settings/settings-slice';
-import {selectRunHoursByTripId} from '../../store/trips/trip-selectors';
+import {selectRunHoursLookup} from '../../store/trips/trip-selectors';
 import {useAppSelector, useFormatters} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
 import {joinDetails} from '../common/join-details';
@@ -23,9 +23,7 @@ export const TripRow = memo(function ({trip}: {trip: Trip}): ReactElement {
   const boatName = useAppSelector(state =>
     selectRowBoatName(state, trip.boatId),
   );
-  const runHours = useAppSelector(state =>
-    selectRunHoursByTripId(state).get(trip.id),
-  );
+  const runHours = useAppSelector(state => selectRunHoursLookup(state)(trip));
 
   const {fromName, toName, fuelUsed} = trip;
   const date = getIsoDate(trip.startAt);

@@ -94,6 +94,21 @@ describe('the Trips list', () => {
     expect(screen.getByText('7 h 10 min · engine 3.2 h')).toBeVisible();
   });
 
+  it('derives engine time regardless of the trips of other boats', async () => {
+    const otherTrip = buildTrip({
+      boatId: KITTIWAKE.id,
+      startAt: '2027-06-05T09:00:00+02:00',
+    });
+    await openTrips({
+      boat: [buildBoat(), KITTIWAKE],
+      trip: [otherTrip, JUNE_TRIP],
+    });
+
+    expect(
+      screen.getByText('Sea Lark · 7 h 10 min · engine 3.2 h'),
+    ).toBeVisible();
+  });
+
   it('totals trips, fuel and fuel per engine hour', async () => {
     await openTrips({trip: [MAY_TRIP, JUNE_TRIP]});
 
@@ -306,6 +321,14 @@ describe('a stored trip', () => {
     await pressButton('Save');
 
     expect(listStoredRecords(services, 'trip')).toEqual([JUNE_TRIP]);
+  });
+
+  it('updates its engine time after a corrected reading', async () => {
+    await openTrip({trip: [JUNE_TRIP]});
+    await fillTextField(/^Engine hours/, '101.5');
+    await pressButton('Save');
+
+    expect(screen.getByText('7 h 10 min · engine 1.5 h')).toBeVisible();
   });
 
   it('loses a position that is cleared', async () => {

@@ -1,4 +1,4 @@
-import {compareStrings, groupByKey} from '../collections';
+import {compareStrings} from '../collections';
 import {getIsoDate} from '../dates';
 import {
   getTripReadingDate,
@@ -13,39 +13,34 @@ const DURATION_TOLERANCE_HOURS = 1;
 const MAX_RUN_HOURS_WITHOUT_END = 24;
 
 /**
- * Returns how long the engines ran on each trip, by trip ID. Twin engines run
- * at the same time, so the longer run counts. A trip is absent when the
- * readings do not determine its hours.
+ * Returns how long the engines ran on each trip of one boat, by trip ID.
+ * `otherReadings` are the boat's readings from sources other than trips. Twin
+ * engines run at the same time, so the longer run counts. A trip is absent
+ * when the readings do not determine its hours.
  */
 export function getRunHoursByTripId(
   newestFirstTrips: readonly Trip[],
-  readingsByEngineId: ReadonlyMap<string, readonly DatedReading[]>,
+  otherReadings: readonly DatedReading[],
 ): ReadonlyMap<string, number> {
+  const trips = [...newestFirstTrips].reverse();
+  const engineIds = new Set(
+    trips.flatMap(trip => trip.engineHours).map(entry => entry.engineId),
+  );
   const runHoursByTripId = new Map<string, number>();
-  const oldestFirstTrips = [...newestFirstTrips].reverse();
-  for (const trips of groupByKey(
-    oldestFirstTrips,
-    trip => trip.boatId,
-  ).values()) {
-    for (const engineId of listEngineIds(trips)) {
-      const readings = readingsByEngineId.get(engineId) ?? [];
-      for (const {tripId, hours} of listEngineRuns(engineId, trips, readings)) {
-        runHoursByTripId.set(
-          tripId,
-          Math.max(hours, runHoursByTripId.get(tripId) ?? 0),
-        );
-      }
+  for (const engineId of engineIds) {
+    const readings = otherReadings
+      .filter(reading => reading.engineId === engineId)
+      .sort(compareReadings);
+    for (const {tripId, hours} of listEngineRuns(engineId, trips, readings)) {
+      const otherEngineHours = runHoursByTripId.get(tripId) ?? 0;
+      runHoursByTripId.set(tripId, Math.max(hours, otherEngineHours));
     }
   }
   return runHoursByTripId;
 }
 
-function listEngineIds(trips: readonly Trip[]): Set<string> {
-  const engineIds = new Set<string>();
-  for (const trip of trips) {
-    trip.engineHours.forEach(reading => engineIds.add(reading.engineId));
-  }
-  return engineIds;
+function compareReadings(first: DatedReading, second: DatedReading): number {
+  return compareStrings(first.date, second.date) || first.hours - second.hours;
 }
 
 interface EngineRun {
@@ -53,18 +48,12 @@ interface EngineRun {
   hours: number;
 }
 
-/** Subtracts from each trip's reading the last reading before its start. `trips` is oldest first. */
+/** Subtracts from each trip's reading the last reading before its start. `trips` and `readings` are oldest first. */
 function listEngineRuns(
   engineId: string,
   trips: readonly Trip[],
   readings: readonly DatedReading[],
 ): EngineRun[] {
-  const otherReadings = readings
-    .filter(reading => reading.sourceType !== 'trip')
-    .sort(
-      (first, second) =>
-        compareStrings(first.date, second.date) || first.hours - second.hours,
-    );
   const runs: EngineRun[] = [];
   let readingIndex = 0;
   let previousTripDate = '';
@@ -75,7 +64,7 @@ function listEngineRuns(
     const endHours = trip.engineHours.find(
       entry => entry.engineId === engineId,
     )?.hours;
-    let reading = otherReadings[readingIndex];
+    let reading = readings[readingIndex];
     while (reading && isReadBeforeTrip(reading, trip, endHours)) {
       const isAfterPreviousTrip =
         reading.date > previousTripDate ||
@@ -84,7 +73,7 @@ function listEngineRuns(
         startHours = reading.hours;
       }
       readingIndex += 1;
-      reading = otherReadings[readingIndex];
+      reading = readings[readingIndex];
     }
 
     if (startHours !== undefined && endHours !== undefined) {

@@ -10,17 +10,18 @@ export interface TripTotals {
 
 export function getTripTotals(
   trips: readonly Trip[],
-  runHoursByTripId: ReadonlyMap<string, number>,
+  getRunHours: (trip: Trip) => number | undefined,
 ): TripTotals {
   let fuelLitres: number | null = null;
   let meteredLitres = 0;
   let meteredHours = 0;
-  for (const {id, fuelUsed} of trips) {
+  for (const trip of trips) {
+    const {fuelUsed} = trip;
     if (fuelUsed === null) {
       continue;
     }
     fuelLitres = (fuelLitres ?? 0) + fuelUsed;
-    const runHours = runHoursByTripId.get(id);
+    const runHours = getRunHours(trip);
     if (runHours) {
       meteredLitres += fuelUsed;
       meteredHours += runHours;

@@ -8,12 +8,13 @@ import {
   getSourceTitle,
   type ExpenseSource,
 } from '../../models/expenses/expense-source';
-import type {Expense} from '../../models/records';
+import type {RecordEntry} from '../../models/record-entry';
+import type {Expense, ServiceRecord, Trip} from '../../models/records';
 import {createSearchFilter, normalizeSearchText} from '../../models/search';
+import {createTableQuery} from '../bucket-table';
 import {selectBoatSearchTexts} from '../records/boat-search';
 import {createNewestFirstSelector} from '../records/record-selectors';
 import type {RootState} from '../store-types';
-import {findExpenseSource} from './link-selectors';
 
 export interface ExpenseSearch {
   filter: ExpenseFilter;
@@ -32,16 +33,33 @@ const searchExpenses = createSearchFilter((expense: Expense) => {
   return [expense.notes, expense.currency, amount, amount.replace('.', ',')];
 });
 
-const searchTextBySourceRecord = new WeakMap<object, string>();
+type SourceText = [expenseId: string, text: string];
 
-function getSourceSearchText(source: ExpenseSource): string {
-  let text = searchTextBySourceRecord.get(source.record);
-  if (text === undefined) {
-    text = normalizeSearchText(getSourceTitle(source));
-    searchTextBySourceRecord.set(source.record, text);
-  }
-  return text;
+function listSourceTexts(source: ExpenseSource): SourceText[] {
+  const {expenseId} = source.record;
+  return expenseId === null
+    ? []
+    : [[expenseId, normalizeSearchText(getSourceTitle(source))]];
 }
+
+const queryServiceTexts = createTableQuery(
+  (entries: RecordEntry<ServiceRecord>[]) =>
+    entries.flatMap(({data}) =>
+      listSourceTexts({type: 'service', record: data}),
+    ),
+);
+const queryTripTexts = createTableQuery((entries: RecordEntry<Trip>[]) =>
+  entries.flatMap(({data}) => listSourceTexts({type: 'trip', record: data})),
+);
+
+/** The normalized title of each linked expense's service or trip, by expense ID. */
+const selectSourceTexts = createSelector(
+  [
+    (state: RootState) => queryServiceTexts(state.records.service),
+    (state: RootState) => queryTripTexts(state.records.trip),
+  ],
+  (serviceTexts, tripTexts) => new Map(serviceTexts.concat(tripTexts)),
+);
 
 const selectFilteredExpenses = createSelector(
   [
@@ -57,20 +75,15 @@ export const selectMatchingExpenses = createSelector(
     selectFilteredExpenses,
     (_state: RootState, search: ExpenseSearch) => search,
     selectBoatSearchTexts,
-    (state: RootState) => state.records.service,
-    (state: RootState) => state.records.trip,
+    selectSourceTexts,
   ],
-  (expenses, {query, categoryTexts}, boatTexts, service, trip) => {
-    const sourceTables = {service, trip};
-    return searchExpenses(expenses, query, expense => {
-      const source = findExpenseSource(sourceTables, expense);
-      return [
-        categoryTexts.get(expense.category),
-        boatTexts.get(expense.boatId),
-        source && getSourceSearchText(source),
-      ].join('\n');
-    });
-  },
+  (expenses, {query, categoryTexts}, boatTexts, sourceTexts) =>
+    searchExpenses(
+      expenses,
+      query,
+      ({id, boatId, category}) =>
+        `${categoryTexts.get(category)} ${boatTexts.get(boatId) ?? ''} ${sourceTexts.get(id) ?? ''}`,
+    ),
 );
 
 /** An absent `boatId` stands for all boats. */

@@ -1,10 +1,15 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
+import {groupByKey} from '../../models/collections';
 import type {Trip} from '../../models/records';
 import {createSearchFilter} from '../../models/search';
 import {getBoatPlaces} from '../../models/trips/places';
 import {getRunHoursByTripId} from '../../models/trips/run-hours';
 import {getTripTotals} from '../../models/trips/trip-totals';
-import {selectReadingsByEngineId} from '../engines/engine-selectors';
+import {
+  selectEnginesByBoatId,
+  selectReadingsByEngineId,
+} from '../engines/engine-selectors';
 import {selectBoatSearchTexts} from '../records/boat-search';
 import {filterByBoat, selectSelectedBoatId} from '../records/boat-selection';
 import {
@@ -40,14 +45,35 @@ export const selectMatchingTrips = createSelector(
     searchTrips(trips, query, trip => boatTexts.get(trip.boatId) ?? ''),
 );
 
-export const selectRunHoursByTripId = createSelector(
-  [selectTrips, selectReadingsByEngineId],
-  getRunHoursByTripId,
+// One cache for each boat, so that a change recomputes only that boat.
+const getRunHoursCalculator = weakMapMemoize((_boatId: string) =>
+  lruMemoize(getRunHoursByTripId, isEqual),
+);
+
+/** Selects the function that returns how long the engines ran on a trip of the selected boats. */
+export const selectRunHoursLookup = createSelector(
+  [selectTrips, selectEnginesByBoatId, selectReadingsByEngineId],
+  (trips, enginesByBoatId, readingsByEngineId) => {
+    const runHoursByBoatId = new Map<string, ReadonlyMap<string, number>>();
+    for (const [boatId, boatTrips] of groupByKey(trips, trip => trip.boatId)) {
+      const engines = enginesByBoatId.get(boatId) ?? [];
+      const otherReadings = engines.flatMap(engine =>
+        (readingsByEngineId.get(engine.id) ?? []).filter(
+          reading => reading.sourceType !== 'trip',
+        ),
+      );
+      runHoursByBoatId.set(
+        boatId,
+        getRunHoursCalculator(boatId)(boatTrips, otherReadings),
+      );
+    }
+    return (trip: Trip) => runHoursByBoatId.get(trip.boatId)?.get(trip.id);
+  },
 );
 
 /** The totals of the trips that match a query. */
 export const selectTripTotals = createSelector(
-  [selectMatchingTrips, (state: RootState) => selectRunHoursByTripId(state)],
+  [selectMatchingTrips, (state: RootState) => selectRunHoursLookup(state)],
   getTripTotals,
 );
 
