@@ -33,6 +33,7 @@ import {MoneyField} from '../common/form/MoneyField';
 import {NotesField} from '../common/form/TextField';
 import {useRecordEditor} from '../common/form/use-record-editor';
 import {useSchemaContext} from '../common/form/use-schema-context';
+import {showToast} from '../common/Toast';
 import {useConfirmation} from '../common/use-confirmation';
 import {ReceiptsField} from '../files/ReceiptsField';
 import {useInitialAttachments} from '../files/use-initial-attachments';
@@ -77,8 +78,14 @@ export function ExpenseEditScreen({
   const {control} = form;
   const boatId = useWatch({control, name: 'boatId'});
 
-  function saveForm({receipts, ...fields}: ExpenseFormOutput): Promise<void> {
-    return dispatch(saveExpense(applyEdits(fields), receipts));
+  async function saveForm({
+    receipts,
+    ...fields
+  }: ExpenseFormOutput): Promise<void> {
+    await dispatch(saveExpense(applyEdits(fields), receipts));
+    if (isNew) {
+      showToast('success', t('expenses.form.saved'));
+    }
   }
 
   async function confirmAndDelete(): Promise<boolean> {

@@ -7,7 +7,7 @@ import {CARD_PADDING, MAX_BAR_FONT_SCALE, SPACING} from '../../styles/metrics';
 import {useFormatters} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
-import {formatChange} from './expense-text';
+import {formatComparison} from './comparison-text';
 import {PeriodPicker} from './PeriodPicker';
 import {CategoryChart} from './SummaryCharts';
 
@@ -22,7 +22,12 @@ export function SummaryCard({
   onPeriodChange,
 }: SummaryCardProps): ReactElement {
   const {t} = useTranslation();
-  const formatters = useFormatters();
+  const {total, change} = formatComparison(
+    summary,
+    summary,
+    t,
+    useFormatters(),
+  );
   return (
     <Card>
       <View>
@@ -33,10 +38,10 @@ export function SummaryCard({
               variant="display"
               isCentered
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {formatters.formatMoney(summary.totalCents, summary.currency)}
+              {total}
             </AppText>
             <AppText variant="caption" color="textMuted" isCentered>
-              {formatChange(summary, summary, t, formatters)}
+              {change}
             </AppText>
           </View>
           {summary.totalCents > 0 && <CategoryChart summary={summary} />}

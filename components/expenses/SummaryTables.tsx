@@ -14,12 +14,7 @@ import {Icon} from '../common/Icon';
 import {joinDetails} from '../common/join-details';
 import {Row, RowFigure} from '../common/Row';
 import {CATEGORY_ICONS} from './category-options';
-import {
-  formatChange,
-  formatChangePercentage,
-  formatDifference,
-  formatPriorPeriod,
-} from './expense-text';
+import {formatComparison} from './comparison-text';
 import {MonthChart} from './SummaryCharts';
 
 interface SummaryTableProps {
@@ -150,29 +145,26 @@ function ComparisonRow({
   onPress,
 }: ComparisonRowProps): ReactElement {
   const {t} = useTranslation();
-  const formatters = useFormatters();
-  const total = formatters.formatMoney(comparison.totalCents, summary.currency);
+  const {total, difference, percentage, change} = formatComparison(
+    comparison,
+    summary,
+    t,
+    useFormatters(),
+  );
   return (
     <Row
       leading={leading}
       title={title}
-      subtitle={t('summaries.difference', {
-        difference: formatDifference(comparison, summary.currency, formatters),
-        priorPeriod: formatPriorPeriod(summary.period, formatters),
-      })}
+      subtitle={difference}
       trailing={
         <>
           <RowFigure>{total}</RowFigure>
           <AppText variant="caption" color="textMuted" isTabular>
-            {formatChangePercentage(comparison, t, formatters)}
+            {percentage}
           </AppText>
         </>
       }
-      accessibilityLabel={joinDetails(
-        title,
-        total,
-        formatChange(comparison, summary, t, formatters),
-      )}
+      accessibilityLabel={joinDetails(title, total, change)}
       onPress={onPress}
     />
   );

@@ -5,6 +5,7 @@ import {getTripReadingDate} from '../../models/engines/engine-hours';
 import {commitChanges} from '../../store/records/commit-changes';
 import {useAppDispatch} from '../common/app-hooks';
 import {Card} from '../common/Card';
+import {Columns} from '../common/Columns';
 import {BoatField} from '../common/form/BoatField';
 import {DateField} from '../common/form/DateField';
 import {FormScreen} from '../common/form/FormScreen';
@@ -58,7 +59,19 @@ export function TripEditScreen({
           : {label: t('trips.form.delete'), onDelete: deleteTrip}
       }>
       <Card>
-        <BoatField control={control} name="boatId" onValueChange={changeBoat} />
+        <Columns>
+          <BoatField
+            control={control}
+            name="boatId"
+            onValueChange={changeBoat}
+          />
+          <DateField
+            control={control}
+            name="startAt"
+            label={t('trips.fields.startAt')}
+            mode="datetime"
+          />
+        </Columns>
         <PlaceField
           name="fromName"
           label={t('trips.fields.fromName')}
@@ -66,12 +79,6 @@ export function TripEditScreen({
           recentPlaces={recentPlaces}
           autoFocus={opensKeyboard && trip.fromName === ''}
           nextField="toName"
-        />
-        <DateField
-          control={control}
-          name="startAt"
-          label={t('trips.fields.startAt')}
-          mode="datetime"
         />
         <PositionField name="startPosition" />
       </Card>

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, useState} from 'react';
 import {useForm, useWatch, type UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {toIsoDateTime} from '../../models/dates';
 import {
   buildSourceSaveChanges,
@@ -36,6 +37,7 @@ import {
 } from '../common/app-hooks';
 import {useRecordEditor} from '../common/form/use-record-editor';
 import {useSchemaContext} from '../common/form/use-schema-context';
+import {showToast} from '../common/Toast';
 
 interface BoatDetails extends BoatPlaces {
   engines: readonly Engine[];
@@ -60,6 +62,7 @@ function getBoatDetails(state: RootState, boatId: string): BoatDetails {
 
 /** The state of Trip edit for the trip `tripId`, or for a new trip. */
 export function useTripForm(tripId: string | undefined): TripForm {
+  const {t} = useTranslation();
   const {clock, generateId} = useServices();
   const formatters = useFormatters();
   const dispatch = useAppDispatch();
@@ -122,7 +125,7 @@ export function useTripForm(tripId: string | undefined): TripForm {
     setBoatDetails(details);
   }
 
-  function saveTrip(output: TripFormOutput): Promise<void> {
+  async function saveTrip(output: TripFormOutput): Promise<void> {
     const record = applyEdits(getTripFields(output, trip, boatDetails.engines));
     const changes = buildSourceSaveChanges(
       {type: 'trip', record},
@@ -132,7 +135,10 @@ export function useTripForm(tripId: string | undefined): TripForm {
         generateId,
       },
     );
-    return dispatch(commitChanges(changes));
+    await dispatch(commitChanges(changes));
+    if (isNew) {
+      showToast('success', t('trips.form.saved'));
+    }
   }
 
   return {...boatDetails, form, isNew, trip, changeBoat, saveTrip};

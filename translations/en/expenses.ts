@@ -35,6 +35,7 @@ export const expenses = {
     editTitle: 'Edit expense',
     notesPlaceholder: 'What was it for?',
     amountRequired: 'Enter the amount.',
+    saved: 'Expense saved',
     delete: 'Delete expense',
     deleteTitle: 'Delete this expense?',
     deleteMessage: 'The expense and any receipts will be removed.',

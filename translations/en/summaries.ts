@@ -10,6 +10,7 @@ export const summaries = {
   percentage: '{{value}}%',
   change: '{{difference}} ({{percentage}}) on {{priorPeriod}}',
   difference: '{{difference}} on {{priorPeriod}}',
+  noDifference: 'Same as {{priorPeriod}}',
   categoryChart: 'Bar chart of spend by category: {{values}}',
   monthChart: 'Bar chart of spend by month: {{values}}',
   otherCurrencies: 'Other currencies',

@@ -35,6 +35,7 @@ export const trips = {
     hoursPlaceholder: 'Meter reading on arrival',
     fromRequired: 'Enter where the trip started.',
     endBeforeStart: 'The end can’t be before the start.',
+    saved: 'Trip saved',
     delete: 'Delete trip',
     deleteTitle: 'Delete this trip?',
     deleteMessage:
