@@ -89,11 +89,7 @@ export function EngineEditScreen({
           control={control}
           name="position"
           label={t('engines.fields.position')}
-          placeholder={t(
-            siblings.length > 0
-              ? 'engines.form.positionExample'
-              : 'engines.form.positionOptional',
-          )}
+          placeholder={t('engines.form.positionExample')}
           autoFocus={isNew && siblings.length > 0}
           nextField="horsepower"
         />

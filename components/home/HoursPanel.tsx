@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {selectToday} from '../../store/device/device-slice';
 import {selectVisibleEngineStatuses} from '../../store/engines/engine-status-selectors';
 import {selectDefaultBoatId} from '../../store/records/boat-selection';
@@ -13,8 +13,7 @@ import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Icon} from '../common/Icon';
 import {formatHoursSummary} from './hours-summary';
-
-const MIN_WIDTH_FOR_ICON = 360;
+import {useIsNarrowScreen} from './use-is-narrow-screen';
 
 /** The engine hours of the boats chosen in the switcher, on the header's colour. */
 export function HoursPanel(): ReactElement | null {
@@ -23,7 +22,7 @@ export function HoursPanel(): ReactElement | null {
   const formatters = useFormatters();
   const styles = useStyles();
   const isStacked = useHasLargeText();
-  const isIconVisible = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const isNarrowScreen = useIsNarrowScreen();
   const today = useAppSelector(selectToday);
   const boatId = useAppSelector(selectDefaultBoatId);
   const statuses = useAppSelector(selectVisibleEngineStatuses);
@@ -51,7 +50,7 @@ export function HoursPanel(): ReactElement | null {
     <View style={styles.panel}>
       <View style={[styles.content, !isStacked && styles.row]}>
         <View style={[styles.row, !isStacked && styles.fill]}>
-          {isIconVisible && (
+          {!isNarrowScreen && (
             <Icon icon={Gauge} color="onBrandMuted" size={26} />
           )}
           <View accessible style={styles.fill}>

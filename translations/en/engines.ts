@@ -24,7 +24,6 @@ export const engines = {
     makeExample: 'e.g. Yanmar',
     modelExample: 'e.g. 3YM30',
     positionExample: 'e.g. Starboard',
-    positionOptional: 'e.g. Port, if there are two',
     hoursHint: 'What the hour meter shows today.',
     duplicateName:
       'Give each engine its own position, such as Port or Starboard.',
