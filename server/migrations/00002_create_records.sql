@@ -16,7 +16,9 @@ CREATE TABLE records (
   data json,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON records (user_id, revision);
+-- Every row meets the predicate. It keeps lookups by ID off this index, which the
+-- planner would scan for a user whom its statistics do not cover yet.
+CREATE INDEX ON records (user_id, revision) WHERE revision > 0;
 CREATE INDEX ON records (boat_id) WHERE data IS NOT NULL;
 
 -- +goose Down

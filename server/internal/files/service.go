@@ -58,15 +58,15 @@ type file struct {
 
 // Service stores, serves and deletes files.
 type Service struct {
-	db          *gorm.DB
-	bucket      *blob.Bucket
-	queue       *jobs.Queue
-	blobWriters *semaphore.Weighted
+	db             *gorm.DB
+	bucket         *blob.Bucket
+	queue          *jobs.Queue
+	writeSemaphore *semaphore.Weighted
 }
 
 // NewService returns a Service that keeps metadata in db and content in bucket.
 func NewService(db *gorm.DB, bucket *blob.Bucket, queue *jobs.Queue) *Service {
-	return &Service{db: db, bucket: bucket, queue: queue, blobWriters: semaphore.NewWeighted(maxBlobWriterCount)}
+	return &Service{db: db, bucket: bucket, queue: queue, writeSemaphore: semaphore.NewWeighted(maxConcurrentWriteBytes)}
 }
 
 // OpenFile returns a reader that outlives ctx and that the caller closes.

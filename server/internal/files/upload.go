@@ -22,9 +22,9 @@ const (
 	// TransferTimeout bounds one upload or download; it lets 20 MB pass at 6 KB/s.
 	TransferTimeout = time.Hour
 
-	// maxBlobWriterCount bounds memory, because the S3 client buffers most of each file.
-	maxBlobWriterCount = 4
-	blobWriteTimeout   = 2 * time.Minute
+	// maxConcurrentWriteBytes bounds memory, because the S3 client buffers each file.
+	maxConcurrentWriteBytes = 2 * MaxFileBytes
+	blobWriteTimeout        = 2 * time.Minute
 )
 
 // Upload is a blob that is deleted unless Commit links it to a record.
@@ -46,7 +46,7 @@ func (s *Service) BeginUpload(ctx context.Context, userID uuid.UUID) (*Upload, e
 }
 
 // WriteContent checks the type and size of source and writes it to the blob store.
-// A temporary file receives it first, so a slow client holds disk space instead of a blob writer.
+// A temporary file receives it first, so a slow client holds disk space instead of memory.
 func (u *Upload) WriteContent(ctx context.Context, source io.Reader) error {
 	buffered := bufio.NewReader(io.LimitReader(source, MaxFileBytes+1))
 	mimeType, err := detectMimeType(buffered)
@@ -112,10 +112,10 @@ func (u *Upload) Close(ctx context.Context) {
 }
 
 func (s *Service) writeBlob(ctx context.Context, content Content, source io.Reader) error {
-	if err := s.blobWriters.Acquire(ctx, 1); err != nil {
-		return fmt.Errorf("wait for a blob writer: %w", err)
+	if err := s.writeSemaphore.Acquire(ctx, content.SizeBytes); err != nil {
+		return fmt.Errorf("wait to write blob %q: %w", content.BlobKey, err)
 	}
-	defer s.blobWriters.Release(1)
+	defer s.writeSemaphore.Release(content.SizeBytes)
 	ctx, cancel := context.WithTimeout(ctx, blobWriteTimeout)
 	defer cancel()
 	if err := s.bucket.Upload(ctx, content.BlobKey, source, &blob.WriterOptions{ContentType: content.MimeType}); err != nil {

@@ -20,6 +20,7 @@ func listRecords(db *gorm.DB, userID uuid.UUID, sinceRevision, maxRevision int64
 	rows, err := db.Table("records").
 		Select("id, type, boat_id, revision, data").
 		Where("user_id = ? AND revision > ? AND revision <= ?", userID, sinceRevision, maxRevision).
+		Where("revision > 0"). // The predicate of the index.
 		Order("revision").
 		Limit(limit).
 		Rows()
@@ -47,10 +48,14 @@ func findHeaders(tx *gorm.DB, userID uuid.UUID, changes []change) (map[uuid.UUID
 		ids[c.ID], ids[c.BoatID] = true, true
 	}
 	var headers []recordHeader
-	err := tx.Table("records").
-		Select("id, type, boat_id, revision, data IS NULL AS is_deleted").
-		Where("user_id = ? AND id = ANY(?)", userID, database.NewUUIDArray(slices.Collect(maps.Keys(ids)))).
-		Find(&headers).Error
+	// The lateral LIMIT forces one primary key lookup an ID. With stale statistics,
+	// id = ANY(...) scans all of the user's records.
+	err := tx.Raw(`
+		SELECT header.* FROM unnest(?::uuid[]) AS requested (id), LATERAL (
+			SELECT id, type, boat_id, revision, data IS NULL AS is_deleted
+			FROM records WHERE user_id = ? AND id = requested.id LIMIT 1
+		) AS header`,
+		database.NewUUIDArray(slices.Collect(maps.Keys(ids))), userID).Scan(&headers).Error
 	if err != nil {
 		return nil, fmt.Errorf("read record headers: %w", err)
 	}
