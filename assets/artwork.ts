@@ -31,7 +31,7 @@ export const ILLUSTRATION = {
   viewBox: '0 0 360 190',
   skyPath: 'M0 0H360V131H0Z',
   shapes: [
-    {color: 'sun', path: 'M271 48a21 21 0 1 0 42 0a21 21 0 1 0 -42 0Z'},
+    {color: 'sun', path: 'M279 48a21 21 0 1 0 42 0a21 21 0 1 0 -42 0Z'},
     {
       color: 'coast',
       path: 'M0 127C30 106 58 112 84 122C96 127 106 129 116 131H0Z',
