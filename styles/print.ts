@@ -18,7 +18,7 @@ const TEXT_STYLES = `
   p, .details { color: ${colors.textMuted}; }
   .details, .notes, .source { font-size: 8.5pt; }
   .details span + span::before { content: ' · '; }
-  .notes { margin-top: 0.8mm; white-space: pre-wrap; }
+  .notes { white-space: pre-wrap; }
   .notice { margin-bottom: 4mm; padding: 3mm 4mm; border-radius: 2mm; background: ${colors.background}; }
   .source { margin-top: 5mm; break-before: avoid; }
 `;
@@ -35,50 +35,55 @@ const OVERVIEW_STYLES = `
   }
   .masthead svg { width: 7mm; height: 7mm; }
   .masthead strong { flex: 1; font-size: 14pt; }
-  .cover { display: block; width: 100%; height: 84mm; border-radius: 0 0 4mm 4mm; object-fit: cover; }
+  .cover { display: block; width: 100%; height: 92mm; border-radius: 0 0 4mm 4mm; object-fit: cover; }
   header > .details { margin-top: 1mm; font-size: 12pt; }
-  dl { display: flex; margin-top: 5mm; }
-  dl > div { flex: 0 1 25%; padding-right: 4mm; }
+  dl { display: flex; margin-top: 4mm; padding: 3mm 0 3mm 4mm; border: 0.75pt solid ${colors.border}; border-radius: 3mm; }
+  dl > div { flex: 0 1 25%; padding-right: 3mm; }
   dt { font-size: 8.5pt; font-weight: 600; color: ${colors.accent}; }
   dd { font-size: 10.5pt; }
-  .summary { padding: 3.5mm 0; border-radius: 3mm; background: ${colors.background}; }
-  .summary > div:first-child { padding-left: 4mm; }
+  .summary { border-color: transparent; background: ${colors.background}; }
   .summary dd { font-size: 13pt; font-weight: 700; }
 `;
 
+// Each record is one `tbody`, so that its notes row stays with it.
 const TABLE_STYLES = `
   table { width: 100%; border-spacing: 0; font-variant-numeric: tabular-nums; }
   table + table { margin-top: 5mm; }
   thead { break-inside: avoid; break-after: avoid; }
-  tr { break-inside: avoid; }
-  tr.breakable { break-inside: auto; }
-  th, td { padding: 1.8mm 2mm; border-bottom: 0.5pt solid ${colors.border}; text-align: left; vertical-align: top; }
+  tbody, tr:first-child { break-inside: avoid; }
+  tbody.breakable { break-inside: auto; }
+  tr + tr { break-before: avoid; }
+  th, td { padding: 1.8mm 2mm; text-align: left; vertical-align: top; }
+  tr + tr td { padding-top: 0; }
+  tr:not(:last-child) td { padding-bottom: 0.8mm; }
+  tr:last-child td { border-bottom: 0.5pt solid ${colors.border}; }
   th { border-bottom: 1pt solid ${colors.brand}; font-size: 8.5pt; font-weight: 600; color: ${colors.accent}; }
   th.year { border: 0; border-radius: 2mm; background: ${colors.accentContainer}; font-size: 12pt; color: ${colors.brand}; }
   th.year span { margin-left: 2mm; font-size: 8.5pt; font-weight: 400; }
-  .short, .number { width: 23mm; white-space: nowrap; }
+  .short, .number { width: 26mm; white-space: nowrap; }
   .number { text-align: right; }
   .serial { width: 34mm; }
   .total { break-before: avoid; font-weight: 700; }
-  .total td { border: 0; text-align: right; }
+  .breakable + .total { break-before: auto; }
+  .total tr:last-child td { border: 0; text-align: right; }
   .badge { padding: 0.7mm 2.4mm; border-radius: 3mm; font-size: 8.5pt; font-weight: 600; }
   .overdue { background: ${colors.errorContainer}; color: ${colors.error}; }
   .due { background: ${colors.warningContainer}; color: ${colors.warning}; }
   .upcoming { background: ${colors.accentContainer}; color: ${colors.accent}; }
 `;
 
-// Four figures fit a page of either paper size, below the heading and the notice.
+// Four figures fit a page of either paper size.
 const APPENDIX_STYLES = `
-  .appendix { break-before: page; }
+  .appendix { break-before: page; orphans: 1; widows: 1; }
   .appendix h2 { margin-top: 0; }
   figure { display: inline-block; width: 48.5%; margin-bottom: 4mm; vertical-align: top; break-inside: avoid; }
   figure:nth-of-type(odd) { margin-right: 2.9%; }
   figure img {
     display: block;
     width: 100%;
-    height: 92mm;
+    height: 104mm;
     margin-bottom: 1.5mm;
-    padding: 2mm;
+    padding: 1mm;
     border-radius: 2mm;
     background: ${colors.background};
     object-fit: contain;

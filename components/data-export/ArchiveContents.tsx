@@ -114,7 +114,7 @@ function FileCounts({records}: {records: ExportRecords}): ReactElement | null {
           <CountRow
             key={group}
             icon={ICON_BY_FILE_GROUP[group]}
-            title={t(`dataExport.names.${group}`)}
+            title={t(`dataExport.archive.fileGroups.${group}`)}
             count={count}
           />
         ))}

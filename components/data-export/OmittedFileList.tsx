@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import type {OmittedFile} from '../../models/data-export/export-job';
 import {CONTENT_COLUMN, SPACING} from '../../styles/metrics';
+import {joinDetails} from '../common/join-details';
 import {CardSegment} from '../common/list/CardSegment';
 import {Row} from '../common/Row';
 import {IconTile} from '../common/Tiles';
@@ -25,12 +26,15 @@ export function OmittedFileList({
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      renderItem={({item: {name, reason}, index}) => (
+      renderItem={({item: {name, detail, reason}, index}) => (
         <CardSegment isFirst={index === 0} isLast={index === files.length - 1}>
           <Row
             leading={<IconTile icon={FileX} tone="warning" />}
             title={name}
-            subtitle={t(`dataExport.omissionReasons.${reason}`)}
+            subtitle={joinDetails(
+              detail,
+              t(`dataExport.omissionReasons.${reason}`),
+            )}
           />
         </CardSegment>
       )}

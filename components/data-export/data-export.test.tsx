@@ -1,22 +1,28 @@
 import {screen} from '@testing-library/react-native';
+import {openBoatDetail} from '../../__tests__/support/boat-interactions';
 import {
   createRestoredServices,
   readSharedText,
   unzipSharedFile,
 } from '../../__tests__/support/export-account';
 import {
+  flushPendingWork,
   performAction,
   pressButton,
   pressControl,
 } from '../../__tests__/support/interactions';
 import {
+  BOAT_ID,
   buildAttachment,
   buildBoat,
   buildOtherBoat,
   buildService,
 } from '../../__tests__/support/record-builders';
 import {launchApp, renderApp} from '../../__tests__/support/render-app';
-import {buildFileBytes} from '../../dev/fakes';
+import {openTestAccount} from '../../__tests__/support/test-account';
+import {buildFileBytes, createFakeServices} from '../../dev/fakes';
+import {deleteBoat} from '../../store/boats/boat-thunks';
+import {SYNC_DELAY_MS} from '../../store/sync/sync-task';
 
 const RECEIPT_PATH = 'Sea Lark/Receipts/2027-06-14 Water pump.pdf';
 const TRANSFER_DELAY_MS = 400;
@@ -42,8 +48,7 @@ async function openAccountExport() {
 
 async function openBoatTool(name: RegExp) {
   const services = await launchWithRecords();
-  await pressButton('Boats');
-  await pressButton(/^Sea Lark/);
+  await openBoatDetail();
   await pressButton(name);
   return services;
 }
@@ -114,7 +119,7 @@ describe('ZIP export', () => {
 
     await shareZip();
 
-    expect(screen.getByText(RECEIPT_PATH)).toBeOnTheScreen();
+    expect(screen.getByText('2027-06-14 Water pump.pdf')).toBeOnTheScreen();
     expect(readSharedText(services, 'Missing files.txt')).toContain(
       `${RECEIPT_PATH} (Not downloaded: you were offline)`,
     );
@@ -244,9 +249,42 @@ describe('service history', () => {
 
     await pressButton('Details');
 
-    expect(
-      screen.getByText('Receipt for Water pump, 14 Jun 2027'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Receipt for Water pump')).toBeOnTheScreen();
+  });
+
+  it('states the image limit before it applies', async () => {
+    const service = buildService();
+    const attachment = Array.from({length: 61}, () =>
+      buildAttachment({
+        ownerType: 'service',
+        ownerId: service.id,
+        mime: 'image/jpeg',
+      }),
+    );
+    await renderApp({
+      records: {boat: [buildBoat()], service: [service], attachment},
+    });
+    await openBoatDetail();
+    await pressButton(/^Service history PDF/);
+
+    await pressControl('switch', 'Receipt images');
+
+    expect(screen.getByText(/newest 60 receipt images/)).toBeOnTheScreen();
+  });
+
+  it('says so when another phone deletes the boat', async () => {
+    const {server} = await openBoatTool(/^Service history PDF/);
+    const otherPhone = await openTestAccount({
+      services: createFakeServices({server}),
+    });
+    await flushPendingWork();
+
+    await otherPhone.store.dispatch(deleteBoat(BOAT_ID));
+    await performAction(() =>
+      otherPhone.services.clock.advanceBy(SYNC_DELAY_MS),
+    );
+
+    expect(screen.getByText('Boat deleted')).toBeOnTheScreen();
   });
 
   it('says that printing failed', async () => {

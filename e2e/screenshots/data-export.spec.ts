@@ -5,27 +5,19 @@ import {
   setOnline,
   testDisplayVariants,
 } from '../support';
+import {clickButton, openBoatDetail} from './boat-navigation';
 
 const PRINT_TIMEOUT_MS = 60_000;
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name}).last().click();
-}
-
 async function openAccountExport(page: Page) {
-  await pressButton(page, /^(Settings|Einstellungen)$/);
-  await pressButton(page, /export/i);
+  await clickButton(page, /^(Settings|Einstellungen)$/);
+  await clickButton(page, /export/i);
   await expect(page.getByRole('button', {name: /ZIP/})).toBeVisible();
 }
 
-async function openBoat(page: Page, boatName = /^Sea Lark/) {
-  await pressButton(page, /^(Boats|Boote)$/);
-  await pressButton(page, boatName);
-}
-
-async function openServiceHistory(page: Page, boatName?: RegExp) {
-  await openBoat(page, boatName);
-  await pressButton(page, /PDF/);
+async function openServiceHistory(page: Page, boatName = 'Sea Lark') {
+  await openBoatDetail(page, boatName);
+  await clickButton(page, /PDF/);
   await expect(page.getByRole('switch')).toHaveCount(3);
 }
 
@@ -33,14 +25,14 @@ async function openServiceHistory(page: Page, boatName?: RegExp) {
 async function createPdf(page: Page, name: string) {
   await page.getByRole('switch', {name: 'Costs'}).click();
   await page.getByRole('switch', {name: 'Receipt images'}).click();
-  await pressButton(page, 'Create PDF');
+  await clickButton(page, 'Create PDF');
   await expect(page.getByLabel('PDF document')).toHaveAttribute(
     'aria-busy',
     'false',
     {timeout: PRINT_TIMEOUT_MS},
   );
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Share PDF');
+  await clickButton(page, 'Share PDF');
   await (await download).saveAs(`screenshots/${name}.pdf`);
 }
 
@@ -62,30 +54,30 @@ test('export', async ({page}) => {
   await openPreview(page, {account: 'demo'});
   await openAccountExport(page);
   await captureScreen(page, 'export');
-  await pressButton(page, 'Create ZIP file');
+  await clickButton(page, 'Create ZIP file');
   await expect(page.getByText('Your export is ready')).toBeVisible();
   await captureScreen(page, 'export-ready');
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Share ZIP file');
+  await clickButton(page, 'Share ZIP file');
   await (await download).saveAs('screenshots/export.zip');
 });
 
 test('export without a boat', async ({page}) => {
   await openPreview(page, {account: 'empty'});
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Export everything');
+  await clickButton(page, 'Settings');
+  await clickButton(page, /^Export everything/);
   await expect(page.getByText('Once you have a boat')).toBeVisible();
   await captureScreen(page, 'export-no-boat');
 });
 
 test('export with a full disk', async ({page}) => {
   await openPreview(page, {account: 'long'});
-  await openBoat(page, /^Wandering/);
-  await pressButton(page, 'Export records');
+  await openBoatDetail(page, 'Wandering');
+  await clickButton(page, /^Export records/);
   await page.evaluate(() =>
     window.hullkeepPreview.fileStorage.setDiskFull(true),
   );
-  await pressButton(page, 'Create ZIP file');
+  await clickButton(page, 'Create ZIP file');
   await expect(page.getByText('storage is too full')).toBeVisible();
   await captureScreen(page, 'export-disk-full');
 });
@@ -98,11 +90,11 @@ test('export with missing files', async ({page}) => {
   await removeLocalFiles(page);
   await openAccountExport(page);
   await captureScreen(page, 'export-offline');
-  await pressButton(page, 'Create ZIP file');
+  await clickButton(page, 'Create ZIP file');
   await expect(page.getByText('files are missing')).toBeVisible();
   await captureScreen(page, 'export-incomplete');
   await setOnline(page, true);
-  await pressButton(page, 'Try again');
+  await clickButton(page, 'Try again');
   await expect(page.getByText('Downloading files')).toBeVisible();
   await page.evaluate(() => window.hullkeepPreview.clock.advanceBy(60_000));
   await captureScreen(page, 'export-downloading');
@@ -118,8 +110,8 @@ test('service history', async ({page}) => {
 
 test('service history with long text', async ({page}) => {
   await openPreview(page, {account: 'long'});
-  await openServiceHistory(page, /^Wandering/);
+  await openServiceHistory(page, 'Wandering');
   await createPdf(page, 'service-history-long');
-  await pressButton(page, 'Details');
+  await clickButton(page, 'Details');
   await captureScreen(page, 'service-history-omitted');
 });

@@ -1,5 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {
+  buildAttachment,
   buildBoat,
   buildEngine,
   buildReminder,
@@ -10,6 +11,7 @@ import {
 import {buildReport} from '../../__tests__/support/report-builder';
 import {TASK_TITLES} from '../../dev/demo/accounts/fleet-vocabulary';
 import {renderReport} from '../../models/data-export/service-history/render-report';
+import {MAX_RECEIPT_IMAGE_COUNT} from '../../models/data-export/service-history/report';
 import {addDays} from '../../models/dates';
 import {getReminderStatus} from '../../models/maintenance/reminder-state';
 import {SERVICE_KINDS} from '../../models/maintenance/service-history';
@@ -31,7 +33,24 @@ function generateService(index: number) {
   });
 }
 
+/** Draws an invoice, a till slip or a landscape photo. */
+function drawReceipt(index: number) {
+  const width = [850, 400, 1600][index % 3];
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="1200">
+    <rect width="100%" height="100%" fill="ivory" stroke="gray" stroke-width="6" />
+    <text x="50" y="120" font-size="70">Invoice</text>
+  </svg>`;
+  return `data:image/svg+xml,${encodeURIComponent(svg)}`;
+}
+
 function generateReport(serviceCount: number) {
+  const services = Array.from({length: serviceCount}, (_, index) =>
+    generateService(index),
+  );
+  const receipts = services.map(service => ({
+    service,
+    file: buildAttachment({ownerType: 'service', ownerId: service.id}),
+  }));
   return buildReport({
     boat: buildBoat({
       make: 'Hallberg-Rassy',
@@ -48,9 +67,21 @@ function generateReport(serviceCount: number) {
         meterReplacements: [{date: '2024-04-12', offsetHours: 900}],
       }),
     ],
-    services: Array.from({length: serviceCount}, (_, index) =>
-      generateService(index),
-    ),
+    services,
+    receipts,
+    receiptImages: receipts
+      .slice(0, MAX_RECEIPT_IMAGE_COUNT)
+      .map(({service}, index) => ({
+        service,
+        number: index + 1,
+        dataUri: drawReceipt(index),
+      })),
+    omittedReceipts: receipts
+      .slice(MAX_RECEIPT_IMAGE_COUNT)
+      .map(({service}, index) => ({
+        service,
+        reason: index < 5 ? 'pdf' : 'overLimit',
+      })),
     reminderStatuses: [
       getReminderStatus(buildReminder({repeatMonths: 12}), TODAY, null),
     ],

@@ -33,6 +33,8 @@ export type FileLocation = {uri: string} | {reason: OmissionReason};
 
 export interface OmittedFile {
   name: string;
+  /** The file's directory in a ZIP file, or the date of a receipt. */
+  detail?: string;
   reason: OmissionReason;
 }
 

@@ -54,8 +54,8 @@ export function createServiceHistory(
       ({service, reason}) => ({
         name: t('dataExport.serviceHistory.receiptName', {
           title: service.title,
-          date: formatters.formatDate(service.date),
         }),
+        detail: formatters.formatDate(service.date),
         reason,
       }),
     );

@@ -7,6 +7,11 @@ export const dataExport = {
     noBoat: 'Once you have a boat, you can export all its records here.',
     spreadsheets: 'Spreadsheets (CSV)',
     files: 'Files ({{size}})',
+    fileGroups: {
+      photo: 'Photos',
+      receipt: 'Receipts',
+      document: 'Document scans and PDFs',
+    },
     hint: 'Services, trips, expenses and reminders can be imported into Hullkeep again.',
     create: 'Create ZIP file',
     share: 'Share ZIP file',
@@ -47,7 +52,7 @@ export const dataExport = {
     share: 'Share PDF',
     change: 'Change',
     coverPhoto: 'Cover photo',
-    receiptName: 'Receipt for {{title}}, {{date}}',
+    receiptName: 'Receipt for {{title}}',
     omitted_one: '{{count, number}} file isn’t shown in the PDF.',
     omitted_other: '{{count, number}} files aren’t shown in the PDF.',
     showOmitted: 'Details',
@@ -83,7 +88,7 @@ export const dataExport = {
     pdf: 'A PDF can’t be placed inside this PDF',
     overLimit: 'Over the limit for images in one PDF',
   },
-  /** Also the names of files and folders in the ZIP file. */
+  /** Also the names of files and directories in the ZIP file. */
   names: {
     boat: 'Boats',
     engine: 'Engines',
@@ -124,7 +129,7 @@ export const dataExport = {
     date: 'As of {{date}}',
     footer: '{{name}} · Service history · {{date}}',
     serviceCount: 'Services logged',
-    firstService: 'First service',
+    firstService: 'Earliest service',
     lastService: 'Latest service',
     totalCost: 'Total cost',
     power: 'Power',

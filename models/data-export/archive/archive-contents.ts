@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ArchiveEntry} from '../../../services/archive-service';
 import {compareStrings} from '../../collections';
-import type {FileLocation, OmittedFile} from '../export-job';
+import type {FileLocation, OmissionReason, OmittedFile} from '../export-job';
 import type {ArchiveContext} from './archive-context';
 import {buildArchiveLayout} from './archive-layout';
 import {formatTable} from './archive-tables';
@@ -9,8 +9,12 @@ import {sortRecords} from './sort-records';
 
 interface ArchiveContents {
   entries: ArchiveEntry[];
-  /** Each is named by the path that it would have had. */
   omittedFiles: OmittedFile[];
+}
+
+interface MissingEntry {
+  path: string;
+  reason: OmissionReason;
 }
 
 /** Files are entries by URI, so their bytes never enter JavaScript memory. */
@@ -27,33 +31,41 @@ export function buildArchiveContents(
     path,
     text: formatTable(type, {...context, ...layout}),
   }));
-  const omittedFiles: OmittedFile[] = [];
+  const missingEntries: MissingEntry[] = [];
   for (const [fileId, path] of layout.pathByFileId) {
     const location = locationByFileId.get(fileId) ?? {reason: 'unreadable'};
     if ('uri' in location) {
       entries.push({path, sourceUri: location.uri});
     } else {
-      omittedFiles.push({name: path, reason: location.reason});
+      missingEntries.push({path, reason: location.reason});
     }
   }
-  if (omittedFiles.length > 0) {
-    omittedFiles.sort((first, second) =>
-      compareStrings(first.name, second.name),
+  if (missingEntries.length > 0) {
+    missingEntries.sort((first, second) =>
+      compareStrings(first.path, second.path),
     );
     entries.push({
       path: layout.missingFilesPath,
-      text: formatMissingFiles(omittedFiles, context.t),
+      text: formatMissingEntries(missingEntries, context.t),
     });
   }
-  return {entries, omittedFiles};
+  return {entries, omittedFiles: missingEntries.map(toOmittedFile)};
 }
 
-function formatMissingFiles(files: OmittedFile[], t: TFunction): string {
+function formatMissingEntries(entries: MissingEntry[], t: TFunction): string {
   const reasonTexts = t('dataExport.omissionReasons', {returnObjects: true});
-  const lines = files.map(
-    ({name, reason}) => `${name} (${reasonTexts[reason]})`,
+  const introduction = t('dataExport.missingFilesIntroduction');
+  const lines = entries.map(
+    ({path, reason}) => `${path} (${reasonTexts[reason]})`,
   );
-  return [t('dataExport.missingFilesIntroduction'), '', ...lines, ''].join(
-    '\r\n',
-  );
+  return [introduction, '', ...lines, ''].join('\r\n');
+}
+
+function toOmittedFile({path, reason}: MissingEntry): OmittedFile {
+  const separatorIndex = path.lastIndexOf('/');
+  return {
+    name: path.slice(separatorIndex + 1),
+    detail: path.slice(0, separatorIndex),
+    reason,
+  };
 }

@@ -25,13 +25,11 @@ export function renderEngines(report: Report): Html | null {
           <th class="number">${t('engines.hoursField.label')}</th>
         </tr>
       </thead>
-      <tbody>
-        ${engines.map(engine => renderEngineRow(engine, report))}
-      </tbody>
+      ${engines.map(engine => renderEngine(engine, report))}
     </table>`;
 }
 
-function renderEngineRow(engine: Engine, report: Report): Html {
+function renderEngine(engine: Engine, report: Report): Html {
   const {currentHoursByEngineId, formatters, t} = report;
   const {horsepower} = engine;
   const current = currentHoursByEngineId.get(engine.id);
@@ -39,22 +37,30 @@ function renderEngineRow(engine: Engine, report: Report): Html {
   const date = formatters.formatDate(
     current?.lastReadingDate ?? engine.hoursDate,
   );
-  return html`<tr>
-    <td>
-      <strong>${getEngineName(engine, t)}</strong>
-      ${renderDetails(engine.position && getMakeAndModel(engine))}
-      ${renderDetails(formatMeterNote(engine, hours, report))}
-    </td>
-    <td>${engine.serialNo}</td>
-    <td class="short">${t(`engines.fuelTypes.${engine.fuelType}`)}</td>
-    <td class="number">
-      ${horsepower !== null && t('engines.horsepower', {horsepower})}
-    </td>
-    <td class="number">
-      <strong>${formatHours(hours, t, formatters)}</strong>
-      ${renderDetails(t('dataExport.report.readOn', {date}))}
-    </td>
-  </tr>`;
+  const meterNote = formatMeterNote(engine, hours, report);
+  return html`<tbody>
+    <tr>
+      <td>
+        <strong>${getEngineName(engine, t)}</strong>
+        ${renderDetails(engine.position && getMakeAndModel(engine))}
+      </td>
+      <td>${engine.serialNo}</td>
+      <td class="short">${t(`engines.fuelTypes.${engine.fuelType}`)}</td>
+      <td class="number">
+        ${horsepower !== null && t('engines.horsepower', {horsepower})}
+      </td>
+      <td class="number">
+        <strong>${formatHours(hours, t, formatters)}</strong>
+        ${renderDetails(t('dataExport.report.readOn', {date}))}
+      </td>
+    </tr>
+    ${
+      meterNote &&
+      html`<tr>
+        <td class="details" colspan="5">${meterNote}</td>
+      </tr>`
+    }
+  </tbody>`;
 }
 
 function formatMeterNote(

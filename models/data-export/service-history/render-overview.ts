@@ -24,16 +24,22 @@ export function renderOverview(report: Report): Html {
   </header>`;
 }
 
-function renderParticulars({boat, settings, formatters, t}: Report): Html {
+function renderParticulars({
+  boat,
+  settings,
+  formatters,
+  t,
+}: Report): Html | null {
   const length =
     boat.lengthM !== null &&
     formatLength(boat.lengthM, settings.lengthUnit, t, formatters);
-  return html`<dl>
-    ${renderField(t('boats.fields.registrationNo'), boat.registrationNo)}
-    ${renderField(t('boats.fields.hullId'), boat.hullId)}
-    ${renderField(t('boats.fields.length'), length)}
-    ${renderField(t('boats.fields.homePort'), boat.homePort)}
-  </dl>`;
+  const fields = [
+    renderField(t('boats.fields.registrationNo'), boat.registrationNo),
+    renderField(t('boats.fields.hullId'), boat.hullId),
+    renderField(t('boats.fields.length'), length),
+    renderField(t('boats.fields.homePort'), boat.homePort),
+  ];
+  return fields.some(Boolean) ? html`<dl>${fields}</dl>` : null;
 }
 
 function renderSummary(report: Report): Html | null {

@@ -25,27 +25,27 @@ export function renderReminders(report: Report): Html {
           <th class="number">${t('dataExport.report.status')}</th>
         </tr>
       </thead>
-      <tbody>
-        ${reminderStatuses.map(status => renderReminderRow(status, report))}
-      </tbody>
+      ${reminderStatuses.map(status => renderReminder(status, report))}
     </table>`;
 }
 
-function renderReminderRow(
+function renderReminder(
   {reminder, state}: ReminderStatus,
   report: Report,
 ): Html {
   const {formatters, t} = report;
   const {title, engineId, dueDate, dueHours} = reminder;
-  return html`<tr>
-    <td>
-      <strong>${title}</strong>
-      ${renderDetails(findEngineName(engineId, report), formatRepeatInterval(reminder, t))}
-    </td>
-    <td class="short">${dueDate && formatters.formatDate(dueDate)}</td>
-    <td class="number">${formatOptionalHours(dueHours, report)}</td>
-    <td class="number">
-      <span class="badge ${state}">${t(`maintenance.states.${state}`)}</span>
-    </td>
-  </tr>`;
+  return html`<tbody>
+    <tr>
+      <td>
+        <strong>${title}</strong>
+        ${renderDetails(findEngineName(engineId, report), formatRepeatInterval(reminder, t))}
+      </td>
+      <td class="short">${dueDate && formatters.formatDate(dueDate)}</td>
+      <td class="number">${formatOptionalHours(dueHours, report)}</td>
+      <td class="number">
+        <span class="badge ${state}">${t(`maintenance.states.${state}`)}</span>
+      </td>
+    </tr>
+  </tbody>`;
 }

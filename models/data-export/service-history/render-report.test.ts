@@ -80,7 +80,7 @@ it('notes a replaced hour meter beside the lifetime hours', () => {
   });
 
   expect(text).toMatch(
-    /Hour meter replaced on 2 Apr 2027\..* shows 30\.0 h\. Diesel 930\.0 h/,
+    /930\.0 h .*Hour meter replaced on 2 Apr 2027\..* shows 30\.0 h\./,
   );
 });
 

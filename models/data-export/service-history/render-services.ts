@@ -11,8 +11,8 @@ import {
 import {listReceiptLabels} from './render-receipts';
 import type {Report} from './report';
 
-// A taller row may continue on the next page, where keeping it whole would leave a large gap.
-const MAX_UNBROKEN_NOTES_LENGTH = 600;
+// Longer notes may continue on the next page, because keeping them whole would leave a large gap.
+const MAX_UNBROKEN_NOTES_LENGTH = 1000;
 const MAX_UNBROKEN_NOTES_LINE_COUNT = 12;
 
 interface ServicesContext extends Report {
@@ -46,7 +46,7 @@ function renderYear(
   return html`<table>
     <thead>
       <tr>
-        <th class="year" colspan="${includesCosts ? 5 : 4}">
+        <th class="year" colspan="${countColumns(context)}">
           ${year} <span>${countText}</span>
         </th>
       </tr>
@@ -58,35 +58,47 @@ function renderYear(
         ${includesCosts && html`<th class="number">${t('maintenance.serviceForm.cost')}</th>`}
       </tr>
     </thead>
-    <tbody>
-      ${services.map(service => renderServiceRow(service, context))}
-      ${includesCosts && renderTotalRow(year, services, context)}
-    </tbody>
+    ${services.map(service => renderService(service, context))}
+    ${includesCosts && renderTotal(year, services, context)}
   </table>`;
 }
 
-function renderServiceRow(
-  service: ServiceRecord,
-  context: ServicesContext,
-): Html {
+function countColumns({options}: Report): number {
+  return options.includesCosts ? 5 : 4;
+}
+
+function renderService(service: ServiceRecord, context: ServicesContext): Html {
   const {options, formatters, receiptLabelsByServiceId, t} = context;
   const {costCents, currency} = service;
   const notes = options.includesNotes ? service.notes : null;
   const cost =
     costCents !== null && formatters.formatMoney(costCents, currency);
-  return html`<tr class="${isLongText(notes ?? '') && 'breakable'}">
-    <td class="short">${formatters.formatDate(service.date)}</td>
-    <td>
-      <strong>${service.title}</strong>
-      ${renderDetails(
-        findEngineName(service.engineId, context),
-        ...(receiptLabelsByServiceId.get(service.id) ?? []),
-      )}
-      ${notes && html`<div class="notes">${notes}</div>`}
+  return html`<tbody class="${isLongText(notes ?? '') && 'breakable'}">
+    <tr>
+      <td class="short">${formatters.formatDate(service.date)}</td>
+      <td>
+        <strong>${service.title}</strong>
+        ${renderDetails(
+          findEngineName(service.engineId, context),
+          ...(receiptLabelsByServiceId.get(service.id) ?? []),
+        )}
+      </td>
+      <td class="short">${t(`maintenance.kinds.${service.kind}`)}</td>
+      <td class="number">
+        ${formatOptionalHours(service.engineHours, context)}
+      </td>
+      ${options.includesCosts && html`<td class="number">${cost}</td>`}
+    </tr>
+    ${notes && renderNotesRow(notes, context)}
+  </tbody>`;
+}
+
+function renderNotesRow(notes: string, report: Report): Html {
+  return html`<tr>
+    <td></td>
+    <td colspan="${countColumns(report) - 1}">
+      <div class="notes">${notes}</div>
     </td>
-    <td class="short">${t(`maintenance.kinds.${service.kind}`)}</td>
-    <td class="number">${formatOptionalHours(service.engineHours, context)}</td>
-    ${options.includesCosts && html`<td class="number">${cost}</td>`}
   </tr>`;
 }
 
@@ -97,7 +109,7 @@ function isLongText(text: string): boolean {
   );
 }
 
-function renderTotalRow(
+function renderTotal(
   year: string,
   services: ServiceRecord[],
   report: Report,
@@ -106,8 +118,10 @@ function renderTotalRow(
   if (totals.length === 0) {
     return null;
   }
-  return html`<tr class="total">
-    <td colspan="4">${report.t('dataExport.report.yearTotal', {year})}</td>
-    <td class="number">${totals}</td>
-  </tr>`;
+  return html`<tbody class="total">
+    <tr>
+      <td colspan="4">${report.t('dataExport.report.yearTotal', {year})}</td>
+      <td class="number">${totals}</td>
+    </tr>
+  </tbody>`;
 }
