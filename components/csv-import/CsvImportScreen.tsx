@@ -29,7 +29,7 @@ export function CsvImportScreen({
 
   // The header's and Android's back buttons go to the previous step.
   usePreventRemove(
-    step !== 'source' && outcome === null,
+    step !== 'source' && boat !== undefined && outcome === null,
     ({data: {action}}) => {
       if (action.type === 'GO_BACK') {
         setStep(step === 'preview' ? 'mapping' : 'source');

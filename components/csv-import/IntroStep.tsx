@@ -1,5 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
+import FileUp from 'lucide-react-native/icons/file-up';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CsvFile} from '../../store/csv-import/pick-csv-file';
@@ -38,7 +38,7 @@ export function IntroStep({onFilePicked}: IntroStepProps): ReactElement {
       errorMessage={picker.errorMessage}
       action={
         <Button
-          icon={FolderOpen}
+          icon={FileUp}
           label={t('csvImport.source.chooseFile')}
           isBusy={picker.isRunning}
           onPress={picker.runAction}

@@ -80,6 +80,7 @@ export function PreviewStep({
       action={renderAction()}>
       <PreviewList plan={plan} table={setup.file.table}>
         <PreviewSummary
+          boatId={boatId}
           plan={plan}
           table={setup.file.table}
           ignoredColumnIndexes={parsedTable.ignoredColumnIndexes}

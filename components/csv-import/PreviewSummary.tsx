@@ -14,20 +14,23 @@ import type {CsvTable} from '../../models/csv-import/read-table';
 import {sumByCurrency} from '../../models/money';
 import {selectAccountSettings} from '../../store/settings/settings-slice';
 import {CARD_PADDING, SPACING} from '../../styles/metrics';
-import {useAppSelector, useFormatters} from '../common/app-hooks';
+import {useAppSelector, useFormatters, useRecord} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
 import {Card} from '../common/Card';
+import {joinDetails} from '../common/join-details';
 import {getColumnName} from './import-text';
 
 interface PreviewSummaryProps {
   plan: ImportPlan;
+  boatId: string;
   table: CsvTable;
   ignoredColumnIndexes: readonly number[];
 }
 
 export const PreviewSummary = memo(function PreviewSummaryCard({
   plan,
+  boatId,
   table,
   ignoredColumnIndexes,
 }: PreviewSummaryProps): ReactElement {
@@ -35,8 +38,15 @@ export const PreviewSummary = memo(function PreviewSummaryCard({
   const {formatMoney} = useFormatters();
   const {currency} = useAppSelector(selectAccountSettings);
   const {recordType, newRows, duplicateRows, skippedLines} = plan;
+  const boat = useRecord('boat', boatId);
+  const isForOneBoat = newRows.every(row => row.record.boatId === boatId);
   const totals = sumByCurrency(listRowAmounts(newRows), currency).map(total =>
     formatMoney(total.amountCents, total.currency),
+  );
+  const subtitle = joinDetails(
+    isForOneBoat && boat?.name,
+    totals.length > 0 &&
+      t('csvImport.preview.total', {amounts: totals.join(' + ')}),
   );
   const badges = (
     [
@@ -76,11 +86,7 @@ export const PreviewSummary = memo(function PreviewSummaryCard({
         <AppText variant="headline" role="heading">
           {getHeading()}
         </AppText>
-        {totals.length > 0 && (
-          <AppText color="textMuted">
-            {t('csvImport.preview.total', {amounts: totals.join(' + ')})}
-          </AppText>
-        )}
+        {subtitle ? <AppText color="textMuted">{subtitle}</AppText> : null}
         {badges.length > 0 && (
           <View style={styles.badges}>
             {badges.map(({key, count, icon, tone}) => (

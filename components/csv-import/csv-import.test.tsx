@@ -124,7 +124,7 @@ describe('the preview', () => {
   it('saves nothing', async () => {
     const services = await openPreview(GERMAN_EXPENSES_CSV);
 
-    expect(screen.getByText('Total €1,262.50')).toBeVisible();
+    expect(screen.getByText('Sea Lark · Total €1,262.50')).toBeVisible();
     expect(listStoredRecords(services, 'expense')).toEqual([]);
   });
 
@@ -149,7 +149,7 @@ describe('the preview', () => {
     await openPreview('Date,Amount\n2026-06-01,1.250');
     await chooseOption('1,250.00');
 
-    expect(screen.getByText('Total €1,250.00')).toBeVisible();
+    expect(screen.getByText('Sea Lark · Total €1,250.00')).toBeVisible();
   });
 
   it('settles a shared currency symbol', async () => {
@@ -157,14 +157,14 @@ describe('the preview', () => {
     await openPickerField('“kr” means');
     await chooseOption(/Danish/);
 
-    expect(screen.getByText('Total DKK 240.00')).toBeVisible();
+    expect(screen.getByText('Sea Lark · Total DKK 240.00')).toBeVisible();
   });
 
   it('reads negative amounts as costs on request', async () => {
     await openPreview('Date,Amount\n2026-06-01,-12.50');
     await pressControl('switch', 'Costs are negative numbers');
 
-    expect(screen.getByText('Total €12.50')).toBeVisible();
+    expect(screen.getByText('Sea Lark · Total €12.50')).toBeVisible();
   });
 
   it('asks which of two engines the hours belong to', async () => {

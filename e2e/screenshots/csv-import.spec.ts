@@ -1,5 +1,6 @@
 import {expect, test, type Page} from '@playwright/test';
 import {captureScreen, openPreview, testDisplayVariants} from '../support';
+import {clickButton} from './boat-navigation';
 
 const SERVICES_CSV = `Sea Lark maintenance log
 
@@ -27,15 +28,8 @@ const REMINDERS_CSV = `Task,Due date,Due hours,Every (months),Every (hours)
 Gear oil,2027-10-01,600,12,100
 Flares,2028-03-31,,36,`;
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
 async function openImport(page: Page) {
-  await page
-    .getByRole('button', {name: /^(Settings|Einstellungen)$/})
-    .first()
-    .click();
+  await clickButton(page, /^(Settings|Einstellungen)$/);
   await clickButton(page, /import/i);
 }
 

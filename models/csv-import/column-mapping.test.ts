@@ -39,14 +39,18 @@ describe('suggestMapping', () => {
     expect(mapColumns('trip', `Departure,Arrival\n${line}`)).toEqual(expected);
   });
 
-  it.each(['Hours', 'Fuel (L/h)', 'Fuel %', 'Price/L', 'Engine hours start'])(
-    'leaves the trip column %s unmapped',
-    header => {
-      expect(
-        mapColumns('trip', `Date,From,${header}\n2026-06-01,Kiel,3`),
-      ).toEqual(['startDate', 'fromName', null]);
-    },
-  );
+  it.each([
+    'Hours',
+    'Engine',
+    'Fuel (L/h)',
+    'Fuel %',
+    'Price/L',
+    'Engine hours start',
+  ])('leaves the trip column %s unmapped', header => {
+    expect(
+      mapColumns('trip', `Date,From,${header}\n2026-06-01,Kiel,3`),
+    ).toEqual(['startDate', 'fromName', null]);
+  });
 
   it('maps a fuel column in a currency to the fuel cost', () => {
     expect(mapColumns('trip', 'Date,Fuel (€)\n2026-06-01,30')).toEqual([
@@ -94,7 +98,7 @@ describe('suggestRecordType', () => {
     ['expense', GERMAN_EXPENSES_CSV],
     ['trip', GALLON_TRIPS_CSV],
     ['reminder', 'Task,Due\nAntifoul,2027-03-01'],
-    [null, 'Name,Phone\nYard,123'],
+    [null, 'Date,Fixed\n2026-06-01,Bilge pump'],
   ])('suggests %s', (expected, text) => {
     expect(suggestRecordType(readCsvTable(text))).toBe(expected);
   });

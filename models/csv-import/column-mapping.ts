@@ -79,7 +79,7 @@ export function suggestMapping(
       listHeaderMatches(header).map(match => ({...match, columnIndex})),
     )
     .sort((first, second) => first.rank - second.rank);
-  const mapping: (CsvField | null)[] = table.headers.map(() => null);
+  let mapping: (CsvField | null)[] = table.headers.map(() => null);
 
   for (const field of CSV_FIELDS[recordType]) {
     const fittingCandidates = candidates.filter(
@@ -100,6 +100,11 @@ export function suggestMapping(
     )) {
       mapping[columnIndex] = field;
     }
+  }
+
+  // Without an hours column, a logbook's "Engine" holds running times, not names.
+  if (recordType === 'trip' && !mapping.includes('engineHours')) {
+    mapping = mapping.map(field => (field === 'engine' ? null : field));
   }
 
   // Under any header, a column of currencies must not leave its amounts in the default one.
@@ -194,6 +199,14 @@ export function findMissingField(
   mapping: ColumnMapping,
   recordType: CsvRecordType,
 ): CsvField | undefined {
+  // A trip stores an engine only with its hours.
+  if (
+    recordType === 'trip' &&
+    mapping.includes('engine') &&
+    !mapping.includes('engineHours')
+  ) {
+    return 'engineHours';
+  }
   return REQUIRED_FIELDS[recordType].find(
     fields => !fields.some(field => mapping.includes(field)),
   )?.[0];
@@ -213,7 +226,14 @@ export function suggestRecordType(table: CsvTable): CsvRecordType | null {
 /** A column counts twice when it has its field's own header. */
 function scoreRecordType(table: CsvTable, recordType: CsvRecordType): number {
   const mapping = suggestMapping(table, recordType);
-  if (findMissingField(mapping, recordType)) {
+  // A trip requires only a date, which every sheet has.
+  const lacksTripColumns =
+    recordType === 'trip' &&
+    !mapping.some(
+      field =>
+        field === 'fromName' || field === 'toName' || field === 'fuelUsed',
+    );
+  if (lacksTripColumns || findMissingField(mapping, recordType)) {
     return 0;
   }
   const ownHeaders = table.headers.filter((header, index) =>

@@ -16,6 +16,10 @@ describe('layout', () => {
       'Printed,2026-12-31\nDate,Amount\n2026-06-01,12.50',
     ],
     ['blank rows and columns', ',,\n,Date,Amount\n\n,2026-06-01,12.50\n , ,'],
+    [
+      'particulars above the header',
+      'Boat,Sea Lark,Engine,Yanmar\nDate,Amount\n2026-06-01,12.50',
+    ],
     ['a trailing delimiter', 'Date,Amount\n2026-06-01,12.50,'],
     ['a short row', 'Date,Amount,Notes\n2026-06-01,12.50'],
   ])('reads a file with %s cleanly', (_name, text) => {

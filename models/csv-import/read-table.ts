@@ -123,7 +123,12 @@ function scoreTableStart(
     ? 0
     : cells.filter(isKnownHeader).length;
   if (knownHeaderCount >= 2) {
-    return SAMPLE_ROW_COUNT + knownHeaderCount;
+    // The fraction ranks "Date, Title" above a title such as "Boat, Sea Lark, Engine, Yanmar".
+    return (
+      SAMPLE_ROW_COUNT +
+      knownHeaderCount +
+      knownHeaderCount / countFilledCells(row)
+    );
   }
   if (countFilledCells(row) < 2) {
     return 0;

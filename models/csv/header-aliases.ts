@@ -72,7 +72,7 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     nl: 'Totaalbedrag|Totaal',
   },
   price: {
-    en: 'Price',
+    en: 'Price|€|£|$|Euro|EUR|GBP|USD|CHF',
     de: 'Preis',
     es: 'Precio',
     fr: 'Prix',

@@ -71,6 +71,12 @@ describe('expenses', () => {
     ]);
   });
 
+  it('takes the category from the description when no column holds it', () => {
+    expect(
+      parseCsvRow('expense', 'Date,Amount,Description\n2026-06-01,1,Diesel'),
+    ).toMatchObject({category: 'fuel', notes: 'Diesel'});
+  });
+
   it('joins a description and a comment', () => {
     expect(
       parseCsvRow(

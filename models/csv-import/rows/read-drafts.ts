@@ -1,5 +1,9 @@
 import type {CsvRecordType} from '../../csv/columns';
 import {CATEGORY_ALIASES, KIND_ALIASES} from '../../csv/value-aliases';
+import {
+  LEAD_DAYS_LIMITS,
+  REPEAT_MONTHS_LIMITS,
+} from '../../maintenance/reminder-form';
 import {DEFAULT_LEAD_DAYS} from '../../maintenance/reminder-state';
 import type {
   DraftByType,
@@ -35,9 +39,6 @@ import {
   readText,
   readTitle,
 } from './text-fields';
-
-const REPEAT_MONTHS_LIMITS = {maximum: 600};
-const LEAD_DAYS_LIMITS = {maximum: 60};
 
 const findCategory = createAliasLookup(CATEGORY_ALIASES);
 const findKind = createAliasLookup(KIND_ALIASES);
@@ -105,11 +106,22 @@ function readExpense(row: RowContext): ExpenseDraft {
     date,
     amountCents: requireCell(cents, row, 'amount'),
     currency,
-    category:
-      readEnum(row, 'category', findCategory, 'unknownCategory') ??
-      (row.table.isFuelLog ? 'fuel' : 'other'),
+    category: readCategory(row),
     notes: readNotes(row),
   };
+}
+
+/** In a sheet without a category column, a description such as "Diesel" gives it. */
+function readCategory(row: RowContext): ExpenseDraft['category'] {
+  if (findColumn(row, 'category')) {
+    return (
+      readEnum(row, 'category', findCategory, 'unknownCategory') ?? 'other'
+    );
+  }
+  if (row.table.isFuelLog) {
+    return 'fuel';
+  }
+  return findCategory(getValueText(row, findColumn(row, 'notes'))) ?? 'other';
 }
 
 function readTrip(row: RowContext): TripDraft {
