@@ -11,12 +11,12 @@ import {GroupHeading} from '../common/Headings';
 import {joinDetails} from '../common/join-details';
 import {Row} from '../common/Row';
 import {ScrollContent} from '../common/screen/ScrollContent';
+import {StatusCard} from '../common/StatusCard';
 import {IconTile} from '../common/Tiles';
 import {useAnnouncement} from '../common/use-announcement';
 import {formatFileSize} from '../files/format-file-size';
 import {OmittedFileList} from './OmittedFileList';
 import {ShareBar} from './ShareBar';
-import {StatusCard} from './StatusCard';
 
 interface ArchiveResultProps {
   result: ExportResult;

@@ -17,8 +17,8 @@ import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {ProgressBar} from '../common/ProgressBar';
 import {ScrollContent} from '../common/screen/ScrollContent';
+import {StatusCard} from '../common/StatusCard';
 import {useAnnouncement} from '../common/use-announcement';
-import {StatusCard} from './StatusCard';
 
 const ICON_BY_STAGE: Record<ExportStage, LucideIcon> = {
   preparing: FileSpreadsheet,

@@ -11,10 +11,10 @@ import {useServices} from '../common/app-hooks';
 import {Banner} from '../common/Banner';
 import {ScrollContent} from '../common/screen/ScrollContent';
 import {Sheet} from '../common/Sheet';
+import {StatusCard} from '../common/StatusCard';
 import {useAnnouncement} from '../common/use-announcement';
 import {OmittedFileList} from './OmittedFileList';
 import {ShareBar} from './ShareBar';
-import {StatusCard} from './StatusCard';
 
 export function ReportPreview({result}: {result: ExportResult}): ReactElement {
   const {t} = useTranslation();

@@ -5,8 +5,8 @@ import {
 import type {AttachmentsValue} from '../../models/files/attachments';
 import type {Document} from '../../models/records';
 import {selectOwnerAttachments} from '../files/file-selectors';
-import {tryCommitChanges} from '../files/try-commit-changes';
 import {commitChanges} from '../records/commit-changes';
+import {tryCommitChanges} from '../records/try-commit-changes';
 import type {AppThunk} from '../store-types';
 import {selectRenewalByDocumentId} from './document-selectors';
 

@@ -3,11 +3,11 @@ import {getLocalFilePath} from '../../models/local-file';
 import {addLocalFile} from '../../models/record-changes';
 import type {Unsubscribe} from '../../services/subscription';
 import {selectMissingPages} from '../documents/document-selectors';
+import {tryCommitChanges} from '../records/try-commit-changes';
 import type {AppThunk, RootState, TaskContext} from '../store-types';
 import {selectFileRecord, selectLocalFile} from './file-selectors';
 import {startTransferQueue, type TransferOptions} from './transfer-queue';
 import {selectRequestedFileIds} from './transfers-slice';
-import {tryCommitChanges} from './try-commit-changes';
 
 const selectDownloadablePageIds = createSelector(
   [selectMissingPages],

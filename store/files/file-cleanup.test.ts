@@ -15,9 +15,9 @@ import {
 import {createFakeServices, type FakeServices} from '../../dev/fakes';
 import {removeRecord} from '../../models/record-changes';
 import {retryStorageWrite} from '../device/device-task';
+import {tryCommitChanges} from '../records/try-commit-changes';
 import {SYNC_DELAY_MS} from '../sync/sync-task';
 import {reconcileFileDirectory, releaseDraftFile} from './file-cleanup';
-import {tryCommitChanges} from './try-commit-changes';
 
 let account: FileAccount;
 let services: FakeServices;

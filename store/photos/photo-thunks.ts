@@ -3,8 +3,8 @@ import {buildPhotoChanges, MAX_PHOTO_COUNT} from '../../models/photos/photos';
 import {removeRecord, upsertRecord} from '../../models/record-changes';
 import type {Photo} from '../../models/records';
 import {releaseDraftFile} from '../files/file-cleanup';
-import {tryCommitChanges} from '../files/try-commit-changes';
 import {selectRecord} from '../records/record-selectors';
+import {tryCommitChanges} from '../records/try-commit-changes';
 import type {AppThunk} from '../store-types';
 import {selectBoatPhotos} from './photo-selectors';
 

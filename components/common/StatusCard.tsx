@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {TONE_COLORS, type Tone} from '../../styles/colors';
 import {RADIUS, SPACING} from '../../styles/metrics';
 import {useColors} from '../../styles/theme';
-import {AppText} from '../common/AppText';
-import {Card} from '../common/Card';
-import {Icon} from '../common/Icon';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {Icon} from './Icon';
 
 interface StatusCardProps {
   icon: LucideIcon;

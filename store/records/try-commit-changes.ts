@@ -1,5 +1,5 @@
 import type {Change} from '../../models/record-changes';
-import {commitChanges} from '../records/commit-changes';
+import {commitChanges} from './commit-changes';
 import type {AppThunk} from '../store-types';
 
 /** For changes made outside a form. Never rejects: a failed write shows as `hasUnstoredChanges`. */
