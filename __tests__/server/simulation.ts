@@ -19,15 +19,17 @@ const WEIGHT_BY_OPERATION = {
   createBoat: 4,
   createExpense: 8,
   renameBoat: 3,
-  editNotes: 16,
+  editNotes: 10,
+  editNotesOnline: 12,
+  editNotesWithLostResponse: 12,
   editAmount: 10,
   moveExpense: 10,
   deleteExpense: 2,
   deleteBoat: 2,
   restart: 3,
-  sync: 16,
+  sync: 8,
   syncWithLostRequest: 3,
-  syncWithLostResponse: 10,
+  syncWithLostResponse: 5,
   syncWithRestart: 3,
   syncWithEdit: 5,
   syncWithCompetingPush: 5,
@@ -119,6 +121,13 @@ export class Simulation {
             notes: `Note ${value}`,
           })
         );
+      case 'editNotesOnline':
+        return this.runSequence(operation, ['sync', 'editNotes', 'sync']);
+      case 'editNotesWithLostResponse':
+        return this.runSequence(operation, [
+          'editNotes',
+          'syncWithLostResponse',
+        ]);
       case 'editAmount':
         return (
           expense &&
@@ -136,6 +145,12 @@ export class Simulation {
         return device.restart();
       default:
         return device.sync(this.getPushHooks(operation));
+    }
+  }
+
+  private async runSequence(operation: Operation, names: OperationName[]) {
+    for (const name of names) {
+      await this.runOperation({...operation, name});
     }
   }
 

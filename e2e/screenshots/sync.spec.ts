@@ -1,0 +1,120 @@
+import {expect, test, type Page} from '@playwright/test';
+import {
+  captureScreen,
+  openPreview,
+  setOnline,
+  testDisplayVariants,
+} from '../support';
+
+async function openBackupScreen(page: Page) {
+  await page.getByRole('button', {name: /^(Backup|Sicherung).*: /}).click();
+  await expect(
+    page.getByRole('button', {name: /^(Close|Schließen)$/}),
+  ).toBeVisible();
+}
+
+async function captureState(page: Page, heading: string, name: string) {
+  await expect(page.getByRole('heading', {name: heading})).toBeVisible();
+  await captureScreen(page, name);
+}
+
+/** Opens an account whose records are on the server alone. Each page of the restore takes 50 s. */
+async function startRestore(page: Page) {
+  await openPreview(page, {account: 'fleet'});
+  await expect(page.getByLabel('Backup status: Backed up')).toBeVisible();
+  await page.evaluate(async () => {
+    const {storage} = window.hullkeepPreview;
+    for (const name of Object.keys(storage.getSnapshot())) {
+      if (name !== 'device') {
+        await storage.openStorage(name).clear();
+      }
+    }
+  });
+  await page.addInitScript(() => {
+    window.hullkeepBeforeLaunch = ({server}) => server.setResponseDelay(50_000);
+  });
+  await page.goto('/?locale=en-GB');
+  await expect(page.getByLabel('Loading')).toBeVisible();
+}
+
+test('backed up', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await openBackupScreen(page);
+  await captureState(page, 'Backed up', 'backup-done');
+});
+
+test('waiting', async ({page}) => {
+  await openPreview(page, {
+    account: 'demo',
+    beforeLaunch: ({server}) => server.setResponseDelay(50_000),
+  });
+  await openBackupScreen(page);
+  await captureState(page, 'Backing up', 'backup-waiting');
+});
+
+test('offline', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await openBackupScreen(page);
+  await setOnline(page, false);
+  await page.getByRole('button', {name: 'Back up now'}).click();
+  await captureState(page, 'Offline', 'backup-offline');
+});
+
+test('server unreachable', async ({page}) => {
+  await openPreview(page, {
+    account: 'demo',
+    beforeLaunch: ({server}) => server.setResponseDelay(60_000),
+  });
+  await openBackupScreen(page);
+  await page.evaluate(() => window.hullkeepPreview.clock.advanceBy(60_000));
+  await captureState(page, 'Can’t reach your backup', 'backup-unreachable');
+});
+
+test('signed out', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await openBackupScreen(page);
+  await page.evaluate(() => {
+    window.hullkeepPreview.server.revokeTokens('demo@hullkeep.test');
+  });
+  await page.getByRole('button', {name: 'Back up now'}).click();
+  await page.getByRole('button', {name: 'Continue offline'}).click();
+  await captureState(page, 'Signed out', 'backup-signed-out');
+});
+
+test('refused records', async ({page}) => {
+  await openPreview(page, {
+    account: 'demo',
+    beforeLaunch: ({httpClient, server}) => {
+      httpClient.interceptors.request.use(config => {
+        for (const {type, id} of config.data?.changes ?? []) {
+          server.setRejection(
+            id,
+            type === 'document' ? 'record_limit_reached' : null,
+          );
+        }
+        return config;
+      });
+    },
+  });
+  await openBackupScreen(page);
+  await captureState(page, 'Backup incomplete', 'backup-refused');
+});
+
+test('restore progress', async ({page}) => {
+  await startRestore(page);
+  await expect(async () => {
+    await page.evaluate(() => window.hullkeepPreview.clock.advanceBy(50_000));
+    await expect(page.getByText(/^[3-9]\d%/)).toBeVisible({timeout: 1000});
+  }).toPass();
+  await captureState(page, 'Restoring your records', 'restore-progress');
+});
+
+test('restore failure', async ({page}) => {
+  await startRestore(page);
+  await setOnline(page, false);
+  await captureState(page, 'Couldn’t fetch your records', 'restore-failure');
+  await page.getByRole('button', {name: 'Use what’s on this phone'}).click();
+  await captureState(page, 'Your records aren’t here yet', 'restore-postponed');
+});
+
+testDisplayVariants('backup', {account: 'demo'}, openBackupScreen);
