@@ -3,7 +3,9 @@ import 'intl-pluralrules';
 import {createInstance, type i18n as I18n} from 'i18next';
 import type {Formatters} from '../models/formatters';
 import type {Language} from '../models/locale';
+import {de} from './de';
 import {en} from './en';
+import {nl} from './nl';
 
 export type Translation = typeof en;
 
@@ -18,7 +20,11 @@ export function createI18n(language: Language, formatters: Formatters): I18n {
   i18n.init({
     lng: language,
     fallbackLng: 'en',
-    resources: {en: {translation: en}},
+    resources: {
+      en: {translation: en},
+      de: {translation: de},
+      nl: {translation: nl},
+    },
     initAsync: false,
     // React Native renders strings as text. Code that builds HTML escapes them itself.
     interpolation: {escapeValue: false},
