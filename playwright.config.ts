@@ -40,7 +40,7 @@ export default defineConfig({
     {
       name: 'e2e',
       testDir: 'e2e',
-      testIgnore: '**/e2e/screenshots/**',
+      testIgnore: '**/e2e/{benchmarks,screenshots}/**',
       webServer: {
         command: 'go -C server run ./dev -ephemeral',
         url: `${buildHttpUrl(env.HTTP_ADDRESS)}/healthz`,
@@ -56,5 +56,6 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       use: {deviceScaleFactor: 2},
     },
+    {name: 'benchmarks', testDir: 'e2e/benchmarks'},
   ],
 });
