@@ -1,10 +1,7 @@
 import {expect, test, type Browser, type Page} from '@playwright/test';
 import {generateEmail, openPreview, setOnline, signIn} from './support';
 import {buildPdfFile, chooseFiles} from './support/choose-files';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
+import {getButton} from './support/get-button';
 
 /** Signs in on a page that shares no storage with any other. */
 async function openDevice(browser: Browser, email: string) {

@@ -19,7 +19,7 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 
-afterAll(() => server.stop());
+afterAll(() => server.stopProcess());
 
 it(`converges without losing a saved change in ${OPERATION_COUNT} random operations`, async () => {
   const operationsArbitrary = fc.array(operationArbitrary, {

@@ -14,13 +14,13 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 
-afterAll(() => server.stop());
+afterAll(() => server.stopProcess());
 
 async function createAccountWithBoat() {
   const session = await server.createSession();
   const phone = await server.launchDevice(session);
   await phone.saveChanges(upsertRecord('boat', buildBoat()));
-  await phone.sync();
+  await phone.runSync();
   return {session, phone};
 }
 
@@ -29,7 +29,7 @@ describe('another user', () => {
     await createAccountWithBoat();
     const otherPhone = await server.launchDevice(await server.createSession());
 
-    await otherPhone.sync();
+    await otherPhone.runSync();
 
     expect(otherPhone.store.getState().sync.restoreState).toBe('finished');
     expect(otherPhone.listRecords('boat')).toEqual([]);
@@ -71,8 +71,8 @@ it('keeps a moved record whose old boat is deleted between the pull and the push
 
   await phone.editRecord('expense', expense.id, {boatId: otherBoat.id});
   await tablet.deleteBoat(BOAT_ID);
-  await phone.sync({beforeRequest: () => tablet.sync()});
-  await tablet.sync();
+  await phone.runSync({beforeRequest: () => tablet.runSync()});
+  await tablet.runSync();
 
   expect(tablet.listRecords('expense')).toEqual([
     {...expense, boatId: otherBoat.id},
@@ -85,11 +85,11 @@ it('refills a restored database with what was saved after its backup', async () 
   const expense = buildExpense();
   await phone.editRecord('boat', BOAT_ID, {homePort: 'Kiel'});
   await phone.saveChanges(upsertRecord('expense', expense));
-  await phone.sync();
+  await phone.runSync();
 
   await server.restoreDatabase(dump);
   const newPhone = await server.launchDevice(session);
-  await newPhone.sync();
+  await newPhone.runSync();
   expect(newPhone.listRecords('expense')).toEqual([]);
   await syncInOrder(phone, newPhone);
 

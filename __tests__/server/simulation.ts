@@ -142,9 +142,9 @@ export class Simulation {
       case 'deleteBoat':
         return boat && this.deleteBoat(device, boat.id);
       case 'restart':
-        return device.restart();
+        return device.restartApp();
       default:
-        return device.sync(this.getPushHooks(operation));
+        return device.runSync(this.getPushHooks(operation));
     }
   }
 

@@ -73,7 +73,7 @@ export async function startTestServer() {
 
     /** The device's event socket never opens, so it syncs only when the test says. */
     async launchDevice(session: ApiSchemas['Session']) {
-      const device = await SyncDevice.launch({
+      const device = await SyncDevice.launchApp({
         ...createFakeServices(),
         httpClient: createServerClient(),
         eventSocket: {openSocket: () => () => undefined},
@@ -102,7 +102,7 @@ export async function startTestServer() {
       });
     },
 
-    async stop() {
+    async stopProcess() {
       // `go run` does not forward the signal.
       process.kill(Number(pid), 'SIGTERM');
       await exit;

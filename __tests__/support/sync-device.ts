@@ -39,14 +39,14 @@ export function dropConnection(): never {
   throw new ConnectionError('The test dropped the connection');
 }
 
-/** The app without its screens. It is offline except during `sync`. */
+/** The app without its screens. It is offline except during `runSync`. */
 export class SyncDevice {
   private constructor(
     readonly services: FakeServices,
     public sessionManager: SessionManager,
   ) {}
 
-  static async launch(services: FakeServices) {
+  static async launchApp(services: FakeServices) {
     services.connectivity.setOnline(false);
     return new SyncDevice(services, await launchSession(services));
   }
@@ -90,14 +90,14 @@ export class SyncDevice {
   }
 
   /** Loses whatever has not reached storage. */
-  async restart() {
+  async restartApp() {
     await this.sessionManager.closeSession();
     this.services.connectivity.setOnline(false);
     this.sessionManager = await launchSession(this.services);
   }
 
   /** Goes online until the resulting sync has ended. */
-  async sync(pushHooks: PushHooks = {}) {
+  async runSync(pushHooks: PushHooks = {}) {
     const {connectivity, httpClient} = this.services;
     const remainingHooks = {...pushHooks};
 
@@ -143,17 +143,17 @@ export class SyncDevice {
 
 export async function syncInOrder(...devices: SyncDevice[]) {
   for (const device of devices) {
-    await device.sync();
+    await device.runSync();
   }
 }
 
 /** Launches two devices of one account on the fake server, which all hold `records`. */
 export async function launchDevicePair(records: TestAccountOptions['records']) {
-  const phone = await SyncDevice.launch(
+  const phone = await SyncDevice.launchApp(
     await createSignedInServices({records}),
   );
   const {server} = phone.services;
-  const tablet = await SyncDevice.launch(
+  const tablet = await SyncDevice.launchApp(
     await createSignedInServices({services: createFakeServices({server})}),
   );
   await syncInOrder(phone, tablet);

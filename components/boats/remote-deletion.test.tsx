@@ -27,7 +27,7 @@ describe('a boat that another device deleted', () => {
       engine: [buildEngine()],
     });
     await tablet.deleteBoat(BOAT_ID);
-    await tablet.sync();
+    await tablet.runSync();
     await phone.sessionManager.closeSession();
     services = await launchApp(phone.services);
   });

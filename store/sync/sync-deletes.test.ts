@@ -107,9 +107,9 @@ describe('a service and its receipt moved off a boat', () => {
     const {phone, tablet} = await launchDevicesWithReceipt();
     await moveService(phone);
     await tablet.deleteBoat(BOAT_ID);
-    await tablet.sync();
+    await tablet.runSync();
 
-    await phone.sync({afterResponse: dropConnection});
+    await phone.runSync({afterResponse: dropConnection});
     await syncInOrder(phone, tablet);
 
     expectMovedService(tablet);
@@ -130,10 +130,10 @@ describe('a file deleted offline', () => {
   it('is removed from the server at the next sync', async () => {
     const {tablet, server, receipt} = await launchDevicesWithReceipt();
     await tablet.saveChanges(removeRecord('attachment', receipt.id));
-    await tablet.restart();
+    await tablet.restartApp();
     expect(server.listFiles(TEST_EMAIL)).toHaveLength(1);
 
-    await tablet.sync();
+    await tablet.runSync();
 
     expect(server.listFiles(TEST_EMAIL)).toEqual([]);
   });

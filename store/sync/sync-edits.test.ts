@@ -81,10 +81,10 @@ describe('a change during a push', () => {
     const {phone, tablet} = await launchDevicePair({boat: [boat]});
     await phone.editRecord('boat', BOAT_ID, {name: 'Tern'});
 
-    await phone.sync({
+    await phone.runSync({
       afterResponse: () => phone.editRecord('boat', BOAT_ID, {name: 'Petrel'}),
     });
-    await tablet.sync();
+    await tablet.runSync();
 
     expect(tablet.getRecord('boat', BOAT_ID)?.name).toBe('Petrel');
   });
@@ -94,11 +94,11 @@ describe('a change during a push', () => {
     const expense = buildExpense();
     await phone.saveChanges(upsertRecord('expense', expense));
 
-    await phone.sync({
+    await phone.runSync({
       afterResponse: () =>
         phone.saveChanges(removeRecord('expense', expense.id)),
     });
-    await tablet.sync();
+    await tablet.runSync();
 
     expect(tablet.listRecords('expense')).toEqual([]);
   });
@@ -108,7 +108,7 @@ describe('a change during a push', () => {
     await phone.editRecord('boat', BOAT_ID, {name: 'Tern'});
     await tablet.editRecord('boat', BOAT_ID, {homePort: 'Kiel'});
 
-    await phone.sync({beforeRequest: () => tablet.sync()});
+    await phone.runSync({beforeRequest: () => tablet.runSync()});
 
     expect(server.listRecords(TEST_EMAIL)).toMatchObject([
       {data: {name: 'Tern', homePort: 'Kiel'}},
@@ -120,14 +120,14 @@ describe('after a lost response', () => {
   async function renameWithLostResponse() {
     const devices = await launchDevicePair({boat: [boat]});
     await devices.phone.editRecord('boat', BOAT_ID, {name: 'Tern'});
-    await devices.phone.sync({afterResponse: dropConnection});
+    await devices.phone.runSync({afterResponse: dropConnection});
     return devices;
   }
 
   it('does not write the edit again', async () => {
     const {phone, server} = await renameWithLostResponse();
 
-    await phone.sync();
+    await phone.runSync();
 
     expect(server.listRecords(TEST_EMAIL)).toMatchObject([{revision: 2}]);
     expect(selectWaitingChangeCount(phone.store.getState())).toBe(0);
@@ -147,7 +147,7 @@ describe('after a lost response', () => {
     ['the original value', 'Sea Lark'],
   ])('keeps a later edit to %s on another device', async (_, name) => {
     const {phone, tablet} = await renameWithLostResponse();
-    await tablet.sync();
+    await tablet.runSync();
 
     await tablet.editRecord('boat', BOAT_ID, {name});
     await syncInOrder(tablet, phone);
@@ -235,14 +235,14 @@ describe('a rejected record', () => {
     const devices = await launchDevicePair({boat: [boat]});
     devices.server.setRejection(expense.id, 'record_too_large');
     await devices.phone.saveChanges(upsertRecord('expense', expense));
-    await devices.phone.sync();
+    await devices.phone.runSync();
     return devices;
   }
 
   it('stays on the device with its reason', async () => {
     const {phone} = await syncRejectedExpense();
 
-    await phone.restart();
+    await phone.restartApp();
 
     expect(selectRefusedItems(phone.store.getState())).toEqual([
       {type: 'expense', record: expense, reason: 'record_too_large'},

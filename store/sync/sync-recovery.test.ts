@@ -29,7 +29,7 @@ describe('after the server is restored from a backup', () => {
   it('gets back a record that was created since', async () => {
     const {phone, tablet, server, backup} = await launchDevices();
     await phone.saveChanges(upsertRecord('expense', expense));
-    await phone.sync();
+    await phone.runSync();
 
     server.restoreBackup(backup);
     await syncInOrder(phone, tablet);
@@ -43,7 +43,7 @@ describe('after the server is restored from a backup', () => {
     await syncInOrder(phone, phone);
 
     server.restoreBackup(backup);
-    await phone.sync();
+    await phone.runSync();
 
     expect(server.listFiles(TEST_EMAIL)).toMatchObject([{id: receipt.id}]);
   });
@@ -52,7 +52,7 @@ describe('after the server is restored from a backup', () => {
     const {phone, server, backup} = await launchDevices();
 
     server.restoreBackup(backup);
-    await phone.sync();
+    await phone.runSync();
 
     expect(server.listRecords(TEST_EMAIL)).toMatchObject([
       {revision: 1},
@@ -66,7 +66,7 @@ describe('after the server is restored from a backup', () => {
     await phone.editRecord('boat', BOAT_ID, {name: 'Tern'});
     await syncInOrder(phone, tablet);
     await phone.editRecord('boat', BOAT_ID, {name: 'Petrel'});
-    await phone.sync();
+    await phone.runSync();
 
     server.restoreBackup(backup);
     await syncInOrder(phone, tablet, phone);
@@ -77,10 +77,10 @@ describe('after the server is restored from a backup', () => {
   it('gets back the records of a device that missed two restores', async () => {
     const {phone, tablet, server, backup} = await launchDevices();
     await phone.saveChanges(upsertRecord('expense', expense));
-    await phone.sync();
+    await phone.runSync();
     server.restoreBackup(backup);
     await tablet.editRecord('boat', BOAT_ID, {name: 'Tern'});
-    await tablet.sync();
+    await tablet.runSync();
 
     server.restoreBackup(server.createBackup(TEST_EMAIL));
     await syncInOrder(phone, tablet);
@@ -92,8 +92,8 @@ describe('after the server is restored from a backup', () => {
     const {phone, tablet, server, backup} = await launchDevices();
     await phone.saveChanges(upsertRecord('expense', expense));
 
-    await phone.sync({beforeRequest: () => server.restoreBackup(backup)});
-    await tablet.sync();
+    await phone.runSync({beforeRequest: () => server.restoreBackup(backup)});
+    await tablet.runSync();
 
     expect(tablet.listRecords('expense')).toEqual([expense]);
   });
@@ -105,7 +105,7 @@ it('uploads the kept records when the address signs in with a new user ID', asyn
   await tablet.sessionManager.deleteAccount();
 
   await phone.sessionManager.signIn(server.createSession(TEST_EMAIL), 'keep');
-  await phone.sync();
+  await phone.runSync();
 
   expect(server.listRecords(TEST_EMAIL)).toMatchObject([
     {data: buildBoat()},
@@ -132,9 +132,9 @@ describe('while storage refuses writes', () => {
     phone.services.storage.setWriteFailure(true);
     await syncInOrder(tablet, phone);
 
-    await phone.restart();
+    await phone.restartApp();
     phone.services.storage.setWriteFailure(false);
-    await phone.sync();
+    await phone.runSync();
 
     expect(phone.listRecords('expense')).toEqual([expense]);
   });
@@ -150,7 +150,7 @@ describe('a second account that signs in during a sync', () => {
       ...expenses.map(record => upsertRecord('expense', record)),
     );
 
-    await phone.sync({
+    await phone.runSync({
       afterResponse: () =>
         phone.sessionManager.signIn(server.createSession(OTHER_EMAIL)),
     });
@@ -162,7 +162,7 @@ describe('a second account that signs in during a sync', () => {
   it('gets none of the records of a late page', async () => {
     const {phone, tablet, server} = await launchDevices();
     await tablet.saveChanges(upsertRecord('expense', expense));
-    await tablet.sync();
+    await tablet.runSync();
     server.setResponseDelay(1000);
     phone.services.connectivity.setOnline(true);
     await flushPromises();
@@ -170,7 +170,7 @@ describe('a second account that signs in during a sync', () => {
 
     await phone.sessionManager.signIn(server.createSession(OTHER_EMAIL));
     phone.services.clock.advanceBy(1000);
-    await phone.sync();
+    await phone.runSync();
 
     expect(phone.listRecords('expense')).toEqual([]);
   });

@@ -56,7 +56,7 @@ export class SyncScheduler {
     );
   }
 
-  stop(): void {
+  stopSyncing(): void {
     this.isStopped = true;
     this.cancelTimer?.();
   }

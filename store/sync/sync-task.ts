@@ -84,7 +84,7 @@ export function startSyncTask(context: TaskContext): Unsubscribe {
   resumeSync();
 
   return () => {
-    scheduler.stop();
+    scheduler.stopSyncing();
     closeConnection?.();
   };
 }
