@@ -167,6 +167,35 @@ describe('the code', () => {
   });
 });
 
+describe('when the sign-in cannot be stored', () => {
+  async function signInWithFailedWrite() {
+    const {services, code} = await requestCode();
+    services.storage.setWriteFailure(true);
+    // Without a delay, React would not render the states in between.
+    services.storage.setWriteDelay(50);
+    await fillCell(0, code);
+    await performAction(() => services.clock.advanceBy(50));
+    services.storage.setWriteFailure(false);
+    services.storage.setWriteDelay(0);
+  }
+
+  it('says so', async () => {
+    await signInWithFailedWrite();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /^Couldn’t save the sign-in/,
+    );
+  });
+
+  it('signs in on a retry, although the code is used', async () => {
+    await signInWithFailedWrite();
+
+    await pressButton('Try again');
+
+    expect(await findHome()).toBeVisible();
+  });
+});
+
 describe('after a 401', () => {
   function refuseTokenRenewal(services: FakeServices) {
     services.server.revokeTokens(TEST_EMAIL);

@@ -13,8 +13,10 @@ import {
 } from '../../__tests__/support/test-account';
 import {createFakeServices} from '../../dev/fakes';
 import {generateId} from '../../dev/fakes/generate-id';
+import {upsertRecord} from '../../models/record-changes';
 import {ConnectionError} from '../../services/api-errors';
 import {selectBoats} from '../records/boat-selection';
+import {changesCommitted} from '../records/commit-changes';
 import type {SessionManager} from './session-manager';
 
 const OTHER_EMAIL = 'mate@example.com';
@@ -77,6 +79,36 @@ describe('launch', () => {
     expect(getOpenSession(sessionManager).isSignInRequired).toBe(true);
   });
 });
+
+describe.each(['{"accounts":[{"em', 'null'])(
+  'the damaged session value %s',
+  damagedValue => {
+    async function launchWithDamagedSession() {
+      const services = await createSignedInServices({
+        records: {boat: [buildBoat()]},
+      });
+      services.connectivity.setOnline(false);
+      await services
+        .openStorage('device')
+        .setMany({'session/v1': damagedValue});
+      return {services, sessionManager: await launchSession(services)};
+    }
+
+    it('leads to Sign-in', async () => {
+      const {sessionManager} = await launchWithDamagedSession();
+
+      expect(sessionManager.getState().status).toBe('signedOut');
+    });
+
+    it('leaves the records for the next sign-in', async () => {
+      const {services, sessionManager} = await launchWithDamagedSession();
+
+      await sessionManager.signIn(services.server.createSession(TEST_EMAIL));
+
+      expect(listBoatNames(sessionManager)).toEqual(['Sea Lark']);
+    });
+  },
+);
 
 describe('a 401', () => {
   async function openAccountAfter401() {
@@ -151,6 +183,18 @@ describe('signing out', () => {
     expect(sessionManager.getState().status).toBe('signedOut');
   });
 
+  it('is refused while a change cannot be stored', async () => {
+    const {services, sessionManager, store} = await openAccountWithBoat();
+    services.storage.setWriteFailure(true);
+    store.dispatch(
+      changesCommitted([upsertRecord('boat', buildBoat({name: 'Tern'}))]),
+    );
+
+    await sessionManager.signOut().catch(() => undefined);
+
+    expect(listBoatNames(sessionManager)).toEqual(['Tern']);
+  });
+
   it('keeps the records for the next sign-in', async () => {
     const {services, sessionManager} = await openAccountWithBoat();
     await sessionManager.signOut();
@@ -178,6 +222,25 @@ describe('a second account', () => {
     await sessionManager.signIn(services.server.createSession(OTHER_EMAIL));
 
     await expect(firstApi.getAccount()).rejects.toThrow(ConnectionError);
+  });
+
+  it("does not receive the first account's records while storage is full", async () => {
+    const services = await createSignedInServices({
+      records: {boat: [buildBoat()]},
+    });
+    services.server.revokeTokens(TEST_EMAIL);
+    services.storage.setWriteFailure(true);
+    const sessionManager = await launchSession(services);
+    await sendRequest(sessionManager);
+
+    await sessionManager
+      .signIn(services.server.createSession(OTHER_EMAIL))
+      .catch(() => undefined);
+    services.storage.setWriteFailure(false);
+    await sessionManager.openSession();
+    await flushPromises();
+
+    expect(services.server.listRecords(OTHER_EMAIL)).toEqual([]);
   });
 });
 

@@ -247,7 +247,10 @@ export class SessionManager {
 
   private async closeAccountStore(): Promise<void> {
     const {state} = this;
-    this.setState({status: 'loading'});
+    // Sign-in stays mounted, so that it can report a failure and retry with its used code.
+    if (state.status !== 'signedOut') {
+      this.setState({status: 'loading'});
+    }
     if (state.status === 'open') {
       await state.accountStore.close();
     }

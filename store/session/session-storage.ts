@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import type {Account} from '../../models/account';
 import {addMonths, toIsoDate, type IsoDate} from '../../models/dates';
 import type {AppServices} from '../../services/app-services';
@@ -12,19 +13,25 @@ interface StoredSession {
 
 const DATABASE_NAME = 'device';
 const SESSION_KEY = 'session/v1';
+const EMPTY_SESSION: StoredSession = {
+  accounts: [],
+  activeEmail: null,
+  tokenIssueDate: null,
+};
+const SESSION_SCHEMA: z.ZodType<StoredSession> = z.object({
+  accounts: z.array(z.custom<Account>()),
+  activeEmail: z.string().nullable(),
+  tokenIssueDate: z.string().nullable(),
+});
 
 /**
  * The device's accounts and the active account's token. The keychain's token is
- * used only while `tokenIssueDate` is set. Each method orders its two writes so
- * that an interruption never leaves one account with another's token.
+ * used only while `tokenIssueDate` is set. Each method orders its writes so that
+ * a failure or an interruption never leaves one account with another's token.
  */
 export class SessionStorage {
   private readonly services: AppServices;
-  private session: StoredSession = {
-    accounts: [],
-    activeEmail: null,
-    tokenIssueDate: null,
-  };
+  private session = EMPTY_SESSION;
   private cachedToken: string | null = null;
 
   constructor(services: AppServices) {
@@ -36,9 +43,10 @@ export class SessionStorage {
       .openStorage(DATABASE_NAME)
       .getMany([SESSION_KEY]);
     const encodedSession = values[SESSION_KEY];
-    if (encodedSession) {
-      this.session = JSON.parse(encodedSession);
-    } else {
+    this.session = encodedSession
+      ? this.decodeSession(encodedSession)
+      : EMPTY_SESSION;
+    if (this.session === EMPTY_SESSION) {
       // The iOS keychain outlives an uninstall.
       await this.discardToken();
     }
@@ -80,6 +88,10 @@ export class SessionStorage {
   }
 
   async activateAccount(account: Account, token: string): Promise<void> {
+    if (this.getActiveAccount()?.userId !== account.userId) {
+      // After a failed `removeToken`, storage still binds the keychain to the previous account.
+      await this.writeSession({tokenIssueDate: null});
+    }
     await this.services.tokenStorage.writeToken(token);
     this.cachedToken = token;
     await this.writeSession({
@@ -115,6 +127,16 @@ export class SessionStorage {
       tokenIssueDate: null,
     });
     await this.discardToken();
+  }
+
+  /** A damaged value counts as signed out. It holds no records, and signing in finds them by address. */
+  private decodeSession(encodedSession: string): StoredSession {
+    try {
+      return SESSION_SCHEMA.parse(JSON.parse(encodedSession));
+    } catch (error) {
+      this.services.crashReports.recordError(error, 'session.decode');
+      return EMPTY_SESSION;
+    }
   }
 
   private listOtherAccounts({email}: Account): Account[] {
