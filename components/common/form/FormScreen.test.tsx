@@ -1,11 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {openBoatDetail} from '../../../__tests__/support/boat-interactions';
 import {
   chooseDialogAction,
   fillTextField,
   performAction,
   pressButton,
 } from '../../../__tests__/support/interactions';
+import {buildBoat} from '../../../__tests__/support/record-builders';
 import {renderApp} from '../../../__tests__/support/render-app';
 import {listStoredRecords} from '../../../__tests__/support/stored-records';
 
@@ -102,6 +104,28 @@ describe('Cancel', () => {
     await pressButton('Cancel');
 
     expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+
+  it('does not offer to discard input that is being saved', async () => {
+    const services = await openFilledForm();
+    services.storage.setWriteDelay(500);
+    await pressButton('Save');
+
+    await pressButton('Cancel');
+
+    expect(services.dialogs.getOpenDialog()).toBeNull();
+  });
+
+  it('does not close an unedited form that is being saved', async () => {
+    const services = await renderApp({records: {boat: [buildBoat()]}});
+    await openBoatDetail();
+    await pressButton('Edit');
+    services.storage.setWriteDelay(500);
+    await pressButton('Save');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Name')).toBeVisible();
   });
 
   it('keeps the input after "Keep editing"', async () => {

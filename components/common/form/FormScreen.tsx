@@ -58,9 +58,13 @@ export function FormScreen<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const {errors, isDirty, isSubmitted, isSubmitting} = form.formState;
-  const releaseDiscardGuard = useDiscardGuard(isDirty);
+  const [isWriting, setIsWriting] = useState(false);
+  const releaseDiscardGuard = useDiscardGuard({
+    hasUnsavedEdits: isDirty,
+    isWriting,
+  });
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  // A ref, because a second tap can arrive before the next render.
+  // A second tap can arrive before `isWriting` has rendered.
   const isWritingRef = useRef(false);
 
   async function writeAndClose(
@@ -71,6 +75,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       return;
     }
     isWritingRef.current = true;
+    setIsWriting(true);
     setFailureMessage(null);
     try {
       if (await write()) {
@@ -82,6 +87,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       showFailure(error);
     }
     isWritingRef.current = false;
+    setIsWriting(false);
   }
 
   function showFailure(error: unknown): void {

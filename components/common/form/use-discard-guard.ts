@@ -3,11 +3,20 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirmation} from '../use-confirmation';
 
+interface FormStatus {
+  hasUnsavedEdits: boolean;
+  /** The screen stays open during a write, to show its outcome. */
+  isWriting: boolean;
+}
+
 /**
  * Asks before a screen with unsaved edits closes, also through Android's back
  * button. Returns the function that lets it close without asking.
  */
-export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
+export function useDiscardGuard({
+  hasUnsavedEdits,
+  isWriting,
+}: FormStatus): () => void {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirmAction = useConfirmation();
@@ -22,8 +31,8 @@ export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
     });
   }
 
-  usePreventRemove(hasUnsavedEdits, async ({data}) => {
-    if (isReleasedRef.current || (await confirmDiscard())) {
+  usePreventRemove(hasUnsavedEdits || isWriting, async ({data}) => {
+    if (isReleasedRef.current || (!isWriting && (await confirmDiscard()))) {
       navigation.dispatch(data.action);
     }
   });
