@@ -61,8 +61,11 @@ export function CopyRemindersScreen({
     name: 'jobIds',
   });
   const selectedJobs = jobs.filter(job => jobIds.value.includes(job.id));
-  const drafts = boatIds.value
-    .map(getBoat)
+  const selectedBoats = otherBoats.filter(boat =>
+    boatIds.value.includes(boat.id),
+  );
+  const drafts = selectedBoats
+    .map(boat => getBoat(boat.id))
     .flatMap(target =>
       selectedJobs.flatMap(job => buildCopyDrafts(job, source, target, today)),
     );
@@ -73,7 +76,7 @@ export function CopyRemindersScreen({
       form={form}
       drafts={removeDuplicateDrafts(drafts, openReminders)}
       emptyMessage={t(
-        boatIds.value.length === 0 || selectedJobs.length === 0
+        selectedBoats.length === 0 || selectedJobs.length === 0
           ? 'templates.copy.nothingSelected'
           : 'templates.copy.nothingToCopy',
       )}>

@@ -2,12 +2,14 @@ import {
   buildReminder,
   ENGINE_ID,
 } from '../../__tests__/support/record-builders';
+import {generateId} from '../../dev/fakes/generate-id';
 import {removeDuplicateDrafts} from './reminder-drafts';
 
 const draft = buildReminder({
   title: 'Antifouling',
   templateTaskId: 'antifouling',
 });
+const engineDraft = {...draft, engineId: ENGINE_ID};
 
 it('drops a task whose reminder was renamed', () => {
   expect(
@@ -23,8 +25,16 @@ it('drops a task that was entered by hand under the same title', () => {
 
 it('keeps a task that only another engine has', () => {
   expect(
-    removeDuplicateDrafts([draft], [{...draft, engineId: ENGINE_ID}]),
-  ).toEqual([draft]);
+    removeDuplicateDrafts([engineDraft], [{...draft, engineId: generateId()}]),
+  ).toEqual([engineDraft]);
+});
+
+it("drops an engine's task that was added before the boat had an engine", () => {
+  expect(removeDuplicateDrafts([engineDraft], [draft])).toEqual([]);
+});
+
+it("drops a boat's task that one of its engines has", () => {
+  expect(removeDuplicateDrafts([draft], [engineDraft])).toEqual([]);
 });
 
 it('keeps the first of two drafts for one task', () => {

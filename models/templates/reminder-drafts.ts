@@ -1,3 +1,4 @@
+import {groupByKey} from '../collections';
 import type {DatedReading} from '../engines/engine-hours';
 import type {Engine, Reminder} from '../records';
 import {normalizeSearchText} from '../search';
@@ -41,17 +42,20 @@ export function listMatchingEngines(
   return matchingEngines.length > 0 ? matchingEngines : engines;
 }
 
-/** Two reminders are the same job when they share one of these keys. */
-function listJobKeys({
-  boatId,
-  engineId,
-  title,
-  templateTaskId,
-}: ReminderDraft): string[] {
-  const titleKey = `${boatId}/${engineId}/title/${normalizeSearchText(title)}`;
-  return templateTaskId === null
-    ? [titleKey]
-    : [titleKey, `${boatId}/${engineId}/task/${templateTaskId}`];
+/** A reminder without an engine covers every engine of its boat. */
+function isSameJob(first: ReminderDraft, second: ReminderDraft): boolean {
+  const sharesEngine =
+    first.engineId === second.engineId ||
+    first.engineId === null ||
+    second.engineId === null;
+  const sharesTask =
+    first.templateTaskId !== null &&
+    first.templateTaskId === second.templateTaskId;
+  return sharesEngine && (sharesTask || first.title === second.title);
+}
+
+function normalizeTitle(draft: ReminderDraft): ReminderDraft {
+  return {...draft, title: normalizeSearchText(draft.title)};
 }
 
 /** Drops each draft whose job an open reminder or an earlier draft already covers. */
@@ -59,12 +63,16 @@ export function removeDuplicateDrafts(
   drafts: readonly ReminderDraft[],
   openReminders: readonly Reminder[],
 ): ReminderDraft[] {
-  const coveredKeys = new Set(openReminders.flatMap(listJobKeys));
+  const jobsByBoatId = groupByKey(
+    openReminders.map(normalizeTitle),
+    job => job.boatId,
+  );
   const newDrafts: ReminderDraft[] = [];
   for (const draft of drafts) {
-    const jobKeys = listJobKeys(draft);
-    if (!jobKeys.some(key => coveredKeys.has(key))) {
-      jobKeys.forEach(key => coveredKeys.add(key));
+    const newJob = normalizeTitle(draft);
+    const boatJobs = jobsByBoatId.get(draft.boatId) ?? [];
+    if (!boatJobs.some(job => isSameJob(job, newJob))) {
+      jobsByBoatId.set(draft.boatId, [...boatJobs, newJob]);
       newDrafts.push(draft);
     }
   }
