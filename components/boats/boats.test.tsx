@@ -3,6 +3,7 @@ import {openBoatDetail} from '../../__tests__/support/boat-interactions';
 import {
   chooseDialogAction,
   fillTextField,
+  openTab,
   performAction,
   pressButton,
 } from '../../__tests__/support/interactions';
@@ -70,6 +71,15 @@ describe('Boat list', () => {
     await fillTextField('Search boats', 'Nautilus');
 
     expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+  });
+
+  it('opens from another tab when every boat is archived', async () => {
+    await renderApp({records: {boat: [buildBoat({archivedAt: ARCHIVED_AT})]}});
+    await openTab('Maintenance');
+
+    await pressButton('Show archived boats');
+
+    expect(screen.getByRole('heading', {name: 'Boats'})).toBeVisible();
   });
 
   it('groups archived boats under a heading', async () => {

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -10,22 +9,24 @@ import {SPACING} from '../../styles/metrics';
 import {useAppSelector} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
-import {EmptyState} from '../common/EmptyState';
 import {NoBoatState} from '../common/NoBoatState';
 import {HomeLayout} from './HomeLayout';
-import type {HomeNavigation} from './routes';
 import {ShortcutGrid} from './ShortcutGrid';
 
 /** Home for an account that has no boat, or only archived ones. */
 export function EmptyHome(): ReactElement {
-  const boatCount = useAppSelector(state => selectBoats(state).length);
+  const {t} = useTranslation();
+  const hasBoat = useAppSelector(state => selectBoats(state).length > 0);
+  // Until the first pull has ended, the account may have boats that are not on this phone.
+  const isNewAccount = useAppSelector(selectIsRestored) && !hasBoat;
   return (
     <HomeLayout>
-      {boatCount === 0 ? (
+      {isNewAccount ? (
         <Welcome />
       ) : (
-        <AllBoatsArchived boatCount={boatCount} />
+        <NoBoatState message={t('home.welcome.message')} />
       )}
+      {hasBoat && <ShortcutGrid />}
     </HomeLayout>
   );
 }
@@ -33,11 +34,6 @@ export function EmptyHome(): ReactElement {
 function Welcome(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isRestored = useAppSelector(selectIsRestored);
-  // Until the first pull has ended, the account may have boats that are not on this phone.
-  if (!isRestored) {
-    return <NoBoatState message={t('home.welcome.message')} />;
-  }
   return (
     <View style={styles.welcome}>
       <View style={styles.illustration}>
@@ -56,30 +52,6 @@ function Welcome(): ReactElement {
         onPress={() => navigation.navigate('BoatEdit', {})}
       />
     </View>
-  );
-}
-
-function AllBoatsArchived({boatCount}: {boatCount: number}): ReactElement {
-  const {t} = useTranslation();
-  const navigation = useNavigation<HomeNavigation>();
-  return (
-    <>
-      <EmptyState
-        icon={Archive}
-        title={t('home.allArchived.title')}
-        message={t('home.allArchived.message', {count: boatCount})}>
-        <Button
-          label={t('home.allArchived.action')}
-          onPress={() => navigation.navigate('BoatList')}
-        />
-        <Button
-          variant="tonal"
-          label={t('boats.add')}
-          onPress={() => navigation.navigate('BoatEdit', {})}
-        />
-      </EmptyState>
-      <ShortcutGrid />
-    </>
   );
 }
 
