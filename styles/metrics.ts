@@ -17,6 +17,12 @@ export const CONTENT_COLUMN = {
 } satisfies ViewStyle;
 
 export const TYPOGRAPHY = {
+  wordmark: {
+    fontSize: 34,
+    lineHeight: 42,
+    fontWeight: '700',
+    letterSpacing: -0.5,
+  },
   display: {fontSize: 28, lineHeight: 34, fontWeight: '700'},
   headline: {fontSize: 23, lineHeight: 29, fontWeight: '700'},
   heading: {fontSize: 19, lineHeight: 24, fontWeight: '700'},
@@ -27,6 +33,7 @@ export const TYPOGRAPHY = {
   label: {fontSize: 13, lineHeight: 18, fontWeight: '600'},
   caption: {fontSize: 13, lineHeight: 18, fontWeight: '400'},
   badge: {fontSize: 12, lineHeight: 16, fontWeight: '600'},
+  tabLabel: {fontSize: 11, lineHeight: 16, fontWeight: '600'},
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

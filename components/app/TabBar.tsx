@@ -121,22 +121,17 @@ function Tab({
         <Icon icon={icon} color={color} size={22} />
         {count > 0 && (
           <View style={styles.count}>
-            <AppText
-              variant="badge"
-              color="brand"
-              allowFontScaling={false}
-              style={styles.label}>
+            <AppText variant="tabLabel" color="brand" allowFontScaling={false}>
               {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
             </AppText>
           </View>
         )}
       </View>
       <AppText
-        variant="badge"
+        variant="tabLabel"
         color={color}
         numberOfLines={1}
-        allowFontScaling={false}
-        style={styles.label}>
+        allowFontScaling={false}>
         {label}
       </AppText>
     </Touchable>
@@ -169,5 +164,4 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.onBrand,
   },
-  label: {fontSize: 11},
 }));

@@ -62,9 +62,9 @@ export function BrandScreen({
           <View style={styles.identity}>
             <Logo size={68} />
             <AppText
+              variant="wordmark"
               color="onBrand"
-              allowFontScaling={false}
-              style={styles.wordmark}>
+              allowFontScaling={false}>
               {t('common.appName')}
             </AppText>
           </View>
@@ -111,10 +111,4 @@ const useStyles = createThemedStyles(colors => ({
   spaceAbove: {flexGrow: 1},
   spaceBelow: {flexGrow: 2},
   identity: {alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm},
-  wordmark: {
-    fontSize: 34,
-    lineHeight: 42,
-    fontWeight: '700',
-    letterSpacing: -0.5,
-  },
 }));
