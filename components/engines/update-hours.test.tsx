@@ -13,6 +13,7 @@ import {
 import {
   buildEngine,
   buildReminder,
+  buildService,
   ENGINE_ID,
 } from '../../__tests__/support/record-builders';
 import {listStoredRecords} from '../../__tests__/support/stored-records';
@@ -22,6 +23,22 @@ const NEW_METER_ENGINE = buildEngine({
   hours: 900,
   meterReplacements: [{date: '2027-06-05', offsetHours: 900}],
 });
+
+/** A service on 10 June, and the reminder that is due 100 h after it. */
+function buildServiceWithSuccessor(engineHours: number) {
+  return {
+    service: [
+      buildService({engineId: ENGINE_ID, date: '2027-06-10', engineHours}),
+    ],
+    reminder: [
+      buildReminder({
+        engineId: ENGINE_ID,
+        dueHours: engineHours + 100,
+        repeatHours: 100,
+      }),
+    ],
+  };
+}
 
 describe('Update hours', () => {
   it('saves from Home in two taps', async () => {
@@ -157,6 +174,35 @@ describe('Meter replaced', () => {
     await pressButton('Save');
 
     expect(screen.getByText(/in 20 h/)).toBeVisible();
+  });
+
+  it('converts due hours that were already counted from the new meter', async () => {
+    const services = await renderEngineEdit({
+      engine: [buildEngine({hours: 900})],
+      ...buildServiceWithSuccessor(30),
+    });
+
+    await pressButton(/^Meter replaced/);
+    await fillDateField('Replaced on', '2027-06-05');
+    await pressButton('Save');
+
+    expect(listStoredRecords(services, 'reminder')).toMatchObject([
+      {dueHours: 1030},
+    ]);
+  });
+
+  it('converts due hours back when it is undone', async () => {
+    const services = await renderEngineEdit({
+      engine: [NEW_METER_ENGINE],
+      ...buildServiceWithSuccessor(930),
+    });
+
+    await pressButton('Undo');
+    await chooseDialogAction(services, 'Undo');
+
+    expect(listStoredRecords(services, 'reminder')).toMatchObject([
+      {dueHours: 130},
+    ]);
   });
 
   it('can be undone', async () => {

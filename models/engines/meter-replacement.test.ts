@@ -1,10 +1,14 @@
 import {
   buildEngine,
   buildReading,
+  buildReminder,
+  ENGINE_ID,
 } from '../../__tests__/support/record-builders';
+import {generateId} from '../../dev/fakes/generate-id';
 import {getManualReading} from './engine-hours';
 import {
   addMeterReplacement,
+  convertDueHours,
   removeLatestMeterReplacement,
 } from './meter-replacement';
 
@@ -85,5 +89,20 @@ describe('removeLatestMeterReplacement', () => {
     expect(
       removeLatestMeterReplacement(engine, readings).convertedReadings,
     ).toMatchObject([{date: '2027-06-10', hours: 530}]);
+  });
+});
+
+describe('convertDueHours', () => {
+  const reading = buildDatedReading('2027-06-10', 30);
+
+  it.each([
+    ['counts from the old meter', ENGINE_ID, 800],
+    ['belongs to another engine', generateId(), 130],
+  ])('skips a reminder that %s', (_name, engineId, dueHours) => {
+    const reminder = buildReminder({engineId, dueHours, repeatHours: 100});
+
+    expect(
+      convertDueHours([reminder], [reading], [{...reading, hours: 930}]),
+    ).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import type {Engine} from '../records';
+import type {Engine, Reminder} from '../records';
 import {roundHours, type DatedReading} from './engine-hours';
 import {convertToLifetimeHours, convertToMeterHours} from './hour-meter';
 import type {MeterReplacementFields} from './reading-forms';
@@ -61,4 +61,30 @@ export function removeLatestMeterReplacement(
       .filter(reading => replacement && reading.date > replacement.date)
       .map(reading => convertReading(reading, engine, nextEngine)),
   };
+}
+
+/** Returns the reminders whose hours interval starts at a converted reading, with due hours that follow it. */
+export function convertDueHours(
+  reminders: readonly Reminder[],
+  storedReadings: readonly DatedReading[],
+  convertedReadings: readonly DatedReading[],
+): Reminder[] {
+  const storedHoursBySourceId = new Map(
+    storedReadings.map(({sourceId, hours}) => [sourceId, hours]),
+  );
+  return reminders.flatMap(reminder => {
+    const {engineId, dueHours, repeatHours} = reminder;
+    if (dueHours === null || repeatHours === null) {
+      return [];
+    }
+    const startHours = roundHours(dueHours - repeatHours);
+    const startReading = convertedReadings.find(
+      reading =>
+        reading.engineId === engineId &&
+        storedHoursBySourceId.get(reading.sourceId) === startHours,
+    );
+    return startReading
+      ? {...reminder, dueHours: roundHours(startReading.hours + repeatHours)}
+      : [];
+  });
 }

@@ -1,10 +1,12 @@
 import type {DatedReading} from '../../models/engines/engine-hours';
 import {
+  convertDueHours,
   removeLatestMeterReplacement,
   type MeterChange,
 } from '../../models/engines/meter-replacement';
 import {upsertRecord, type Change} from '../../models/record-changes';
 import type {Engine} from '../../models/records';
+import {selectOpenReminders} from '../maintenance/reminder-selectors';
 import {changesCommitted} from '../records/commit-changes';
 import {selectRecord} from '../records/record-selectors';
 import type {AppThunk, RootState} from '../store-types';
@@ -48,8 +50,14 @@ export function buildMeterChanges(
   state: RootState,
   {engine, convertedReadings}: MeterChange,
 ): Change[] {
+  const convertedReminders = convertDueHours(
+    selectOpenReminders(state),
+    selectEngineReadings(state, engine.id),
+    convertedReadings,
+  );
   return [
     upsertRecord('engine', engine),
+    ...convertedReminders.map(reminder => upsertRecord('reminder', reminder)),
     ...convertedReadings.flatMap(
       reading => buildReadingChange(state, engine, reading) ?? [],
     ),
