@@ -6,6 +6,9 @@ export interface SharedFile {
 }
 
 export interface ShareService {
-  /** Opens the share sheet. Cancelling is not an error. */
-  shareFile(file: SharedFile): Promise<void>;
+  /**
+   * Opens one share sheet for all `files`. Cancelling is not an error. The
+   * recipient may read a temporary file later, so the caller must not remove it.
+   */
+  shareFiles(files: readonly SharedFile[]): Promise<void>;
 }

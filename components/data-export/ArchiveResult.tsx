@@ -16,9 +16,9 @@ import {IconTile} from '../common/Tiles';
 import {useAnnouncement} from '../common/use-announcement';
 import {formatFileSize} from '../files/format-file-size';
 import {OmittedFileList} from './OmittedFileList';
-import {ShareBar} from './ShareBar';
+import {ShareBar, type ExportResultProps} from './ShareBar';
 
-interface ArchiveResultProps {
+interface IncompleteArchiveProps {
   result: ExportResult;
   onRetry: () => void;
 }
@@ -26,7 +26,8 @@ interface ArchiveResultProps {
 export function ArchiveResult({
   result,
   onRetry,
-}: ArchiveResultProps): ReactElement {
+  onShare,
+}: ExportResultProps & IncompleteArchiveProps): ReactElement {
   const {t} = useTranslation();
   return (
     <>
@@ -35,7 +36,11 @@ export function ArchiveResult({
       ) : (
         <CompleteArchive result={result} />
       )}
-      <ShareBar label={t('dataExport.archive.share')} result={result} />
+      <ShareBar
+        label={t('dataExport.archive.share')}
+        result={result}
+        onShare={onShare}
+      />
     </>
   );
 }
@@ -60,7 +65,7 @@ function CompleteArchive({result}: {result: ExportResult}): ReactElement {
 function IncompleteArchive({
   result,
   onRetry,
-}: ArchiveResultProps): ReactElement {
+}: IncompleteArchiveProps): ReactElement {
   const {t} = useTranslation();
   const title = t('dataExport.archive.incompleteTitle', {
     count: result.omittedFiles.length,

@@ -17,14 +17,21 @@ export function DataExportScreen({
 }: ModalScreenProps<'DataExport'>): ReactElement {
   const {boatId = null} = route.params;
   const {t} = useTranslation();
-  const {job, startJob, dismissJob} = useExportJob({kind: 'archive', boatId});
+  const {job, startJob, dismissJob, markShared} = useExportJob({
+    kind: 'archive',
+    boatId,
+  });
   return (
     <ExportScreen
       title={t('dataExport.archive.title')}
       job={job}
       onCancel={dismissJob}>
       {job?.status === 'ready' ? (
-        <ArchiveResult result={job.result} onRetry={startJob} />
+        <ArchiveResult
+          result={job.result}
+          onRetry={startJob}
+          onShare={markShared}
+        />
       ) : (
         <ArchiveSetup boatId={boatId} onStart={startJob} />
       )}

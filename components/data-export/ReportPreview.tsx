@@ -3,10 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {
-  ExportResult,
-  OmittedFile,
-} from '../../models/data-export/export-job';
+import type {OmittedFile} from '../../models/data-export/export-job';
 import {useServices} from '../common/app-hooks';
 import {Banner} from '../common/Banner';
 import {ScrollContent} from '../common/screen/ScrollContent';
@@ -14,9 +11,12 @@ import {Sheet} from '../common/Sheet';
 import {StatusCard} from '../common/StatusCard';
 import {useAnnouncement} from '../common/use-announcement';
 import {OmittedFileList} from './OmittedFileList';
-import {ShareBar} from './ShareBar';
+import {ShareBar, type ExportResultProps} from './ShareBar';
 
-export function ReportPreview({result}: {result: ExportResult}): ReactElement {
+export function ReportPreview({
+  result,
+  onShare,
+}: ExportResultProps): ReactElement {
   const {t} = useTranslation();
   const {views} = useServices();
   const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
@@ -42,7 +42,11 @@ export function ReportPreview({result}: {result: ExportResult}): ReactElement {
           style={styles.pages}
         />
       )}
-      <ShareBar label={t('dataExport.serviceHistory.share')} result={result} />
+      <ShareBar
+        label={t('dataExport.serviceHistory.share')}
+        result={result}
+        onShare={onShare}
+      />
     </>
   );
 }

@@ -21,7 +21,7 @@ export function ServiceHistoryExportScreen({
   const {boatId} = route.params;
   const {t} = useTranslation();
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
-  const {job, startJob, dismissJob} = useExportJob({
+  const {job, startJob, dismissJob, markShared} = useExportJob({
     kind: 'serviceHistory',
     boatId,
     options,
@@ -41,7 +41,7 @@ export function ServiceHistoryExportScreen({
       job={job}
       onCancel={dismissJob}>
       {isReady ? (
-        <ReportPreview result={job.result} />
+        <ReportPreview result={job.result} onShare={markShared} />
       ) : (
         <ReportSetup
           boatId={boatId}

@@ -1,32 +1,26 @@
 import Share from 'lucide-react-native/icons/share';
-import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import type {ReactElement} from 'react';
 import type {ExportResult} from '../../models/data-export/export-job';
-import {useServices} from '../common/app-hooks';
 import {Button} from '../common/Button';
 import {ActionBar} from '../common/screen/ActionBar';
-import {showToast} from '../common/Toast';
+import {useSharing} from '../files/use-sharing';
 
-interface ShareBarProps {
-  label: string;
+export interface ExportResultProps {
   result: ExportResult;
+  /** Called before the share sheet opens. */
+  onShare: () => void;
 }
 
 export function ShareBar({
   label,
   result: {uri, fileName, mime},
-}: ShareBarProps): ReactElement {
-  const {t} = useTranslation();
-  const {sharing} = useServices();
-  // A large file takes seconds to reach the share sheet.
-  const [isSharing, setIsSharing] = useState(false);
+  onShare,
+}: ExportResultProps & {label: string}): ReactElement {
+  const {isSharing, shareFiles} = useSharing();
 
-  function shareFile(): void {
-    setIsSharing(true);
-    sharing
-      .shareFile({uri, fileName, mime})
-      .catch(() => showToast('error', t('files.shareFailed')))
-      .finally(() => setIsSharing(false));
+  function shareResult(): Promise<void> {
+    onShare();
+    return shareFiles([{uri, fileName, mime}]);
   }
 
   return (
@@ -35,7 +29,7 @@ export function ShareBar({
         icon={Share}
         label={label}
         isBusy={isSharing}
-        onPress={shareFile}
+        onPress={shareResult}
       />
     </ActionBar>
   );

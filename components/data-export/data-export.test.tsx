@@ -191,6 +191,15 @@ describe('ZIP export', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps a shared file for its recipient after the screen closes', async () => {
+    const services = await openAccountExport();
+    await shareZip();
+
+    await pressButton('Close');
+
+    expect(services.fileStorage.listTemporaryFiles()).toHaveLength(1);
+  });
+
   it('says that the disk is full', async () => {
     const services = await openAccountExport();
     services.fileStorage.setDiskFull(true);

@@ -9,6 +9,7 @@ import {
 import {
   exportDismissed,
   exportRequested,
+  exportShared,
   selectExportJob,
 } from '../../store/data-export/export-jobs-slice';
 import type {AppStore} from '../../store/store-types';
@@ -20,6 +21,8 @@ interface ExportJobActions {
   startJob: () => void;
   /** Cancels the job, or discards its result. */
   dismissJob: () => void;
+  /** Keeps the result's file after the job is dismissed. */
+  markShared: () => void;
 }
 
 /** A running job continues after its screen closes, and its outcome waits for the screen's next visit. */
@@ -56,6 +59,7 @@ export function useExportJob(request: ExportRequest): ExportJobActions {
     job,
     startJob,
     dismissJob: () => store.dispatch(exportDismissed(jobKey)),
+    markShared: () => store.dispatch(exportShared(jobKey)),
   };
 }
 

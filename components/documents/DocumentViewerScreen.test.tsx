@@ -50,6 +50,17 @@ describe('a PDF titled "Försäkring Ø 100%"', () => {
     ]);
   });
 
+  it('opens one share sheet after a double tap', async () => {
+    const shareFiles = jest
+      .spyOn(services.sharing, 'shareFiles')
+      .mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Share');
+    await pressButton('Share');
+
+    expect(shareFiles).toHaveBeenCalledTimes(1);
+  });
+
   it('is deleted with its page and file after a confirmation', async () => {
     await pressButton('Delete');
     await chooseDialogAction(services, 'Delete');
@@ -62,17 +73,35 @@ describe('a PDF titled "Försäkring Ø 100%"', () => {
   });
 });
 
-it('shares the visible page of a scan', async () => {
+it('shares all pages of a scan at once', async () => {
   const {services} = await renderDocument({
     pageTypes: ['image/jpeg', 'image/jpeg'],
   });
   await openDocument();
-  await pressButton('Next');
   await pressButton('Share');
 
   expect(services.sharing.listSharedFiles()).toMatchObject([
+    {fileName: 'Hull and liability (1).jpg'},
     {fileName: 'Hull and liability (2).jpg'},
   ]);
+});
+
+it('does not share a scan until its last page has downloaded', async () => {
+  const services = createFakeServices();
+  services.fileTransfer.setDelay(4000);
+  await renderDocument({services, pageTypes: ['image/jpeg', 'image/jpeg']});
+  await performAction(() => services.clock.advanceBy(4000));
+  await openDocument();
+
+  expect(screen.getByRole('button', {name: 'Share'})).toBeDisabled();
+});
+
+it('turns to the next page of a scan', async () => {
+  await renderDocument({pageTypes: ['image/jpeg', 'image/jpeg']});
+  await openDocument();
+  await pressButton('Next');
+
+  expect(screen.getByText('Page 2 of 2')).toBeVisible();
 });
 
 it('opens a document offline after the document directory has moved', async () => {

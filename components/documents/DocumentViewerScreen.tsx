@@ -55,10 +55,7 @@ function DocumentViewer({document}: {document: Document}): ReactElement {
       )}
       actions={
         <>
-          <ShareAction
-            file={pages[index]}
-            title={pages.length > 1 ? `${title} (${index + 1})` : title}
-          />
+          <ShareAction files={pages} title={title} />
           <DocumentActions document={document} />
         </>
       }>

@@ -22,7 +22,7 @@ export function AttachmentViewerScreen({
   return (
     <ViewerScreen
       title={title}
-      actions={file && <ShareAction file={file} title={title} />}>
+      actions={file && <ShareAction files={[file]} title={title} />}>
       {file ? (
         <FilePager files={[file]} getLabel={() => title} />
       ) : (

@@ -81,7 +81,7 @@ export function PhotoViewerScreen({
       )}
       actions={
         <>
-          <ShareAction file={photo} title={`${title} ${date}`} />
+          <ShareAction files={[photo]} title={`${title} ${date}`} />
           <ViewerAction
             icon={Star}
             label={t('photos.makeCover')}

@@ -12,11 +12,13 @@ export interface FakeSharing extends ShareService {
 export function createFakeSharing(fileStorage: FakeFileStorage): FakeSharing {
   const sharedFiles: SharedFileContent[] = [];
   return {
-    async shareFile(file) {
-      if (/[/\\]/.test(file.fileName)) {
-        throw new Error(`fileName "${file.fileName}" has a path separator`);
+    async shareFiles(files) {
+      for (const file of files) {
+        if (/[/\\]/.test(file.fileName)) {
+          throw new Error(`fileName "${file.fileName}" has a path separator`);
+        }
+        sharedFiles.push({...file, bytes: fileStorage.readBytes(file.uri)});
       }
-      sharedFiles.push({...file, bytes: fileStorage.readBytes(file.uri)});
     },
     listSharedFiles: () => [...sharedFiles],
   };

@@ -1,4 +1,4 @@
-import {buildFileName, removeExtension} from './file-name';
+import {buildFileName, buildSharedFileName, removeExtension} from './file-name';
 
 it.each([
   ['Försäkring Ø 100%', 'Försäkring Ø 100%.pdf'],
@@ -21,4 +21,10 @@ it.each([
   ['Policy no. 4.2', 'Policy no. 4.2'],
 ])('removes only a known extension from %j', (fileName, expected) => {
   expect(removeExtension(fileName)).toBe(expected);
+});
+
+it('keeps the page number after a title of the maximum length', () => {
+  expect(buildSharedFileName('a'.repeat(80), 'image/jpeg', 2)).toBe(
+    `${'a'.repeat(76)} (2).jpg`,
+  );
 });

@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {
   getJobKey,
   type ExportJob,
@@ -10,6 +10,9 @@ import {
 type ExportJobsState = Record<string, ExportJob>;
 
 const initialState: ExportJobsState = {};
+
+/** The payload is the job's key. */
+export const exportShared = createAction<string>('exportJobs/exportShared');
 
 export const exportJobsSlice = createSlice({
   name: 'exportJobs',

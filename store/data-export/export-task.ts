@@ -15,6 +15,7 @@ import {
   exportEnded,
   exportProgressed,
   exportRequested,
+  exportShared,
 } from './export-jobs-slice';
 import type {JobControls} from './job-controls';
 
@@ -37,6 +38,13 @@ export function startExportTask({
   startListening({
     actionCreator: exportDismissed,
     effect: ({payload: jobKey}) => controllerByJobKey.get(jobKey)?.abort(),
+  });
+  // Aborting would remove a file that its recipient may still read. The next launch removes it.
+  startListening({
+    actionCreator: exportShared,
+    effect({payload: jobKey}) {
+      controllerByJobKey.delete(jobKey);
+    },
   });
   return () => controllerByJobKey.forEach(controller => controller.abort());
 }

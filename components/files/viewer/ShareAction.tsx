@@ -1,43 +1,48 @@
 import Share from 'lucide-react-native/icons/share';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {buildFileName, removeExtension} from '../../../models/files/file-name';
+import {shallowEqual} from 'react-redux';
+import {buildSharedFileName} from '../../../models/files/file-name';
 import type {ViewableFile} from '../../../models/files/file-record';
-import {EXTENSION_BY_MIME_TYPE} from '../../../models/local-file';
-import {useServices} from '../../common/app-hooks';
-import {showToast} from '../../common/Toast';
-import {useFileUri} from '../file-hooks';
+import {selectFilePath} from '../../../store/files/file-selectors';
+import {useAppSelector, useServices} from '../../common/app-hooks';
+import {useSharing} from '../use-sharing';
 import {ViewerAction} from './ViewerScreen';
 
 interface ShareActionProps {
-  file: ViewableFile | undefined;
-  /** Becomes the file name that the recipient sees. */
+  files: readonly ViewableFile[];
+  /** Becomes the file name that the recipient sees. Several files are numbered. */
   title: string;
 }
 
-/** Disabled until the file is on the device. */
-export function ShareAction({file, title}: ShareActionProps): ReactElement {
+/** Disabled until every file is on the device, so that no document is sent without a page. */
+export function ShareAction({files, title}: ShareActionProps): ReactElement {
   const {t} = useTranslation();
-  const {sharing} = useServices();
-  const uri = useFileUri(file?.id);
-
-  function shareFile(): void {
-    if (!file || uri === null) {
-      return;
+  const {fileStorage} = useServices();
+  const {shareFiles} = useSharing();
+  const relativePaths = useAppSelector(
+    state => files.map(({id}) => selectFilePath(state, id)),
+    shallowEqual,
+  );
+  const sharedFiles = files.flatMap(({mime}, index) => {
+    const relativePath = relativePaths[index];
+    if (!relativePath) {
+      return [];
     }
-    const extension = EXTENSION_BY_MIME_TYPE[file.mime];
-    const fileName = buildFileName(removeExtension(title), extension);
-    sharing
-      .shareFile({uri, fileName, mime: file.mime})
-      .catch(() => showToast('error', t('files.shareFailed')));
-  }
+    const pageNumber = files.length > 1 ? index + 1 : null;
+    return {
+      uri: fileStorage.resolveUri(relativePath),
+      fileName: buildSharedFileName(title, mime, pageNumber),
+      mime,
+    };
+  });
 
   return (
     <ViewerAction
       icon={Share}
       label={t('files.share')}
-      isDisabled={uri === null}
-      onPress={shareFile}
+      isDisabled={files.length === 0 || sharedFiles.length < files.length}
+      onPress={() => shareFiles(sharedFiles)}
     />
   );
 }

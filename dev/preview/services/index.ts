@@ -61,9 +61,9 @@ export function createPreviewServices(
     },
     sharing: {
       ...fakes.sharing,
-      async shareFile(file) {
-        await fakes.sharing.shareFile(file);
-        saveAsDownload(readBytes(file.uri), file);
+      async shareFiles(files) {
+        await fakes.sharing.shareFiles(files);
+        files.forEach(file => saveAsDownload(readBytes(file.uri), file));
       },
     },
   };
