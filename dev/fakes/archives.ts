@@ -13,8 +13,8 @@ export function createFakeArchives(
           throw new Error(`Archive entry path "${entry.path}" is not unique`);
         }
         const content =
-          'text' in entry
-            ? strToU8(entry.text)
+          'buildText' in entry
+            ? strToU8(entry.buildText())
             : fileStorage.readBytes(entry.sourceUri);
         contentByPath.set(entry.path, content);
         onProgress(contentByPath.size / entries.length);

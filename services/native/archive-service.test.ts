@@ -1,10 +1,12 @@
 import {readFileSync, writeFileSync} from 'node:fs';
 import {subscribe, zip} from 'react-native-zip-archive';
+import {getFSInfo} from '../../__tests__/native/mock-react-native-fs';
 import {
   listCacheFileNames,
   readFileText,
   writeCacheFile,
 } from '../../__tests__/native/test-files';
+import type {ZipRequest} from '../archive-service';
 import {archiveService} from './archive-service';
 
 jest.mock('react-native-zip-archive', () => ({
@@ -22,17 +24,19 @@ jest.mocked(zip).mockImplementation(async (directory, zipPath) => {
   return zipPath;
 });
 
-function createZip(onProgress = jest.fn()) {
+function createZip(overrides: Partial<ZipRequest> = {}) {
   return archiveService.createZip({
     fileName: 'Sea Lark.zip',
     entries: [
-      {path: 'trips.csv', text: 'Ærø'},
+      {path: 'trips.csv', buildText: () => 'Ærø'},
       {
         path: 'Documents/Policy.pdf',
         sourceUri: writeCacheFile('source.pdf', 'policy'),
       },
     ],
-    onProgress,
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+    ...overrides,
   });
 }
 
@@ -49,7 +53,7 @@ it('removes the staged copies', async () => {
 it('reports staging and compression as one range', async () => {
   const onProgress = jest.fn();
 
-  await createZip(onProgress);
+  await createZip({onProgress});
 
   expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 1]);
 });
@@ -59,4 +63,24 @@ it('leaves no file when compression fails', async () => {
 
   await expect(createZip()).rejects.toMatchObject({code: 'diskFull'});
   expect(listCacheFileNames()).toEqual(['source.pdf']);
+});
+
+it('reports a full disk when the ZIP file would not fit', async () => {
+  getFSInfo.mockResolvedValueOnce({freeSpace: 10});
+
+  await expect(createZip()).rejects.toMatchObject({code: 'diskFull'});
+});
+
+it('builds no further entry after an abort', async () => {
+  const controller = new AbortController();
+  const buildText = jest.fn(() => 'text');
+
+  const result = createZip({
+    entries: ['boats.csv', 'trips.csv'].map(path => ({path, buildText})),
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
+
+  await expect(result).rejects.toThrow();
+  expect(buildText).toHaveBeenCalledTimes(1);
 });

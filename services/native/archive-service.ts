@@ -1,4 +1,4 @@
-import {copyFile, mkdir, writeFile} from '@dr.pogodin/react-native-fs';
+import {copyFile, mkdir, stat, writeFile} from '@dr.pogodin/react-native-fs';
 import {BEST_SPEED, subscribe, zip} from 'react-native-zip-archive';
 import type {
   ArchiveEntry,
@@ -11,6 +11,7 @@ import {
   convertUriToPath,
   getParentDirectory,
   removePath,
+  requireFreeSpace,
   runFileOperation,
 } from './file-system';
 
@@ -21,11 +22,8 @@ export const archiveService: ArchiveService = {
   createZip: request => runFileOperation(() => createZip(request)),
 };
 
-async function createZip({
-  fileName,
-  entries,
-  onProgress,
-}: ZipRequest): Promise<string> {
+async function createZip(request: ZipRequest): Promise<string> {
+  const {fileName, signal, onProgress} = request;
   const outputDirectory = await allocateTemporaryPath();
   const stagingDirectory = `${outputDirectory}/staging`;
   const zipPath = `${outputDirectory}/${fileName}`;
@@ -33,13 +31,14 @@ async function createZip({
     onProgress(STAGING_FRACTION + progress * (1 - STAGING_FRACTION)),
   );
   try {
-    await mkdir(stagingDirectory);
-    for (const [index, entry] of entries.entries()) {
-      await stageEntry(entry, stagingDirectory);
-      onProgress(((index + 1) / entries.length) * STAGING_FRACTION);
-    }
+    const stagedSizeBytes = await stageEntries(request, stagingDirectory);
+    // On iOS, the library reports a full disk only as "unable to zip".
+    await requireFreeSpace(stagedSizeBytes);
     // Most of the bytes are JPEG and PDF data, which is already compressed.
-    await zip(stagingDirectory, zipPath, BEST_SPEED);
+    await zip(stagingDirectory, zipPath, {
+      compressionLevel: BEST_SPEED,
+      signal,
+    });
     await removePath(stagingDirectory);
     return convertPathToUri(zipPath);
   } catch (error) {
@@ -50,15 +49,29 @@ async function createZip({
   }
 }
 
-async function stageEntry(
-  entry: ArchiveEntry,
+/** Resolves with the total size of the staged files in bytes. */
+async function stageEntries(
+  {entries, signal, onProgress}: ZipRequest,
   stagingDirectory: string,
-): Promise<void> {
-  const stagedPath = `${stagingDirectory}/${entry.path}`;
-  await mkdir(getParentDirectory(stagedPath));
-  if ('text' in entry) {
-    await writeFile(stagedPath, entry.text, 'utf8');
+): Promise<number> {
+  let totalSizeBytes = 0;
+  for (const [index, entry] of entries.entries()) {
+    if (signal.aborted) {
+      throw new Error(`Staging was aborted at entry index ${index}`);
+    }
+    const stagedPath = `${stagingDirectory}/${entry.path}`;
+    await writeEntry(entry, stagedPath);
+    totalSizeBytes += (await stat(stagedPath)).size;
+    onProgress(((index + 1) / entries.length) * STAGING_FRACTION);
+  }
+  return totalSizeBytes;
+}
+
+async function writeEntry(entry: ArchiveEntry, path: string): Promise<void> {
+  await mkdir(getParentDirectory(path));
+  if ('buildText' in entry) {
+    await writeFile(path, entry.buildText(), 'utf8');
   } else {
-    await copyFile(convertUriToPath(entry.sourceUri), stagedPath);
+    await copyFile(convertUriToPath(entry.sourceUri), path);
   }
 }

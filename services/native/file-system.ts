@@ -1,6 +1,7 @@
 import {
   CachesDirectoryPath,
   exists,
+  getFSInfo,
   mkdir,
   moveFile,
   stat,
@@ -32,6 +33,12 @@ export function getParentDirectory(path: string): string {
 /** Resolves with null when no file exists at `path`. */
 export async function getFileSizeBytes(path: string): Promise<number | null> {
   return (await exists(path)) ? (await stat(path)).size : null;
+}
+
+export async function requireFreeSpace(sizeBytes: number): Promise<void> {
+  if ((await getFSInfo()).freeSpace < sizeBytes) {
+    throw new FileError('diskFull');
+  }
 }
 
 /** Removes a file or a directory tree, if it exists. */

@@ -1,4 +1,4 @@
-import {exists, getFSInfo, readFile} from '@dr.pogodin/react-native-fs';
+import {exists, readFile} from '@dr.pogodin/react-native-fs';
 import type {AxiosInstance} from 'axios';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import type {ApiSchemas} from '../../models/records';
@@ -17,6 +17,7 @@ import {
   convertUriToPath,
   getFileSizeBytes,
   removePath,
+  requireFreeSpace,
   runFileOperation,
 } from './file-system';
 import {assertNotAborted, runWithInactivityTimeout} from './inactivity-timeout';
@@ -72,10 +73,7 @@ async function downloadFile(
   request: DownloadRequest,
 ): Promise<string> {
   // blob-util reports a full disk as an interrupted download.
-  const {freeSpace} = await runFileOperation(getFSInfo);
-  if (freeSpace < request.expectedSizeBytes) {
-    throw new FileError('diskFull');
-  }
+  await runFileOperation(() => requireFreeSpace(request.expectedSizeBytes));
   const path = await runFileOperation(allocateTemporaryPath);
   try {
     const status = await fetchToPath(url, token, path, request);

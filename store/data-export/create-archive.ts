@@ -54,6 +54,7 @@ export function createArchive(
     const uri = await services.archives.createZip({
       fileName,
       entries,
+      signal: controls.signal,
       onProgress: fraction => controls.reportProgress('compressing', fraction),
     });
     return {uri, fileName, mime: 'application/zip', omittedFiles};

@@ -49,8 +49,8 @@ function listFilePaths(records: Partial<ExportRecords>) {
 
 function listCsvLines(path: string, records: Partial<ExportRecords>) {
   return buildEntries(records).flatMap(entry =>
-    entry.path === path && 'text' in entry
-      ? entry.text.trim().split('\r\n')
+    entry.path === path && 'buildText' in entry
+      ? entry.buildText().trim().split('\r\n')
       : [],
   );
 }

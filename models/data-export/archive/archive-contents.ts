@@ -29,7 +29,7 @@ export function buildArchiveContents(
   const layout = buildArchiveLayout(context);
   const entries: ArchiveEntry[] = layout.csvFiles.map(({type, path}) => ({
     path,
-    text: formatTable(type, {...context, ...layout}),
+    buildText: () => formatTable(type, {...context, ...layout}),
   }));
   const missingEntries: MissingEntry[] = [];
   for (const [fileId, path] of layout.pathByFileId) {
@@ -46,7 +46,7 @@ export function buildArchiveContents(
     );
     entries.push({
       path: layout.missingFilesPath,
-      text: formatMissingEntries(missingEntries, context.t),
+      buildText: () => formatMissingEntries(missingEntries, context.t),
     });
   }
   return {entries, omittedFiles: missingEntries.map(toOmittedFile)};
