@@ -7,6 +7,10 @@ export interface PickedFile {
 
 /** A cancelled picker resolves with no files. A failure rejects with `FileError`. */
 export interface PickerService {
+  /**
+   * An image that could not be fetched has no file at its `uri`. Android ignores
+   * `maxCount` where the system photo picker is missing.
+   */
   pickImages(maxCount: number): Promise<PickedFile[]>;
   takePhoto(): Promise<PickedFile[]>;
   /** Picks one PDF or image from the device's files. */

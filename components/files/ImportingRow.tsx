@@ -4,7 +4,7 @@ import {ActivityIndicator} from 'react-native';
 import {useColors} from '../../styles/theme';
 import {Row} from '../common/Row';
 
-/** Shown while picked files are checked and converted. */
+/** Shown while files are picked, checked and converted. */
 export function ImportingRow(): ReactElement {
   const {t} = useTranslation();
   const colors = useColors();

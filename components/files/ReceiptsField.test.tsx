@@ -89,6 +89,25 @@ it('removes the file from the phone and the server with its service', async () =
   expect(listFiles()).toEqual([]);
 });
 
+it('refuses to save while a closed picker still fetches its file', async () => {
+  services.pickers.setDefaultSelector(() => new Promise(() => {}));
+  await pressButton('Add receipt');
+  await chooseDialogAction(services, 'Choose from library');
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/^A file is still being added/)).toBeVisible();
+});
+
+it('closes without a question after a cancelled picker', async () => {
+  await pressButton('Add receipt');
+  await chooseDialogAction(services, 'Choose from library');
+
+  await pressButton('Cancel');
+
+  expect(services.dialogs.getOpenDialog()).toBeNull();
+});
+
 describe('while an image is being converted', () => {
   let finishConversion: () => void;
 

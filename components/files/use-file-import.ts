@@ -64,7 +64,6 @@ export function useFileImport({
 
   async function importPickedFiles(files: PickedFile[]): Promise<ImportResult> {
     const errorCodes: FileErrorCode[] = [];
-    onImportingChange(true);
     for (const file of files) {
       try {
         await onFileImported(await dispatch(importFile(file, maxEdgePx)));
@@ -72,7 +71,6 @@ export function useFileImport({
         errorCodes.push(getErrorCode(error));
       }
     }
-    onImportingChange(false);
     return {importedCount: files.length - errorCodes.length, errorCodes};
   }
 
@@ -83,11 +81,14 @@ export function useFileImport({
     isBusyRef.current = true;
     Keyboard.dismiss();
     setLastResult(EMPTY_RESULT);
+    // A picker closes before it has fetched a file from cloud storage.
+    onImportingChange(true);
     const result = await pickFiles(source).then(importPickedFiles, error => ({
       importedCount: 0,
       errorCodes: [getErrorCode(error)],
     }));
     isBusyRef.current = false;
+    onImportingChange(false);
     setLastResult(result);
     return result;
   }

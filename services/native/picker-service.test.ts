@@ -30,7 +30,7 @@ describe('images', () => {
     expect(await pickerService.pickImages(5)).toEqual([]);
   });
 
-  it('returns the first maxCount images', async () => {
+  it('drops no image when the picker ignores maxCount', async () => {
     const assets = ['a', 'b', 'c'].map(name => ({
       uri: writeCacheFile(`${name}.jpg`, name),
     }));
@@ -38,17 +38,19 @@ describe('images', () => {
 
     const files = await pickerService.pickImages(2);
 
-    expect(files.map(file => readFileText(file.uri))).toEqual(['a', 'b']);
+    expect(files.map(file => readFileText(file.uri))).toEqual(['a', 'b', 'c']);
   });
 
-  it('rejects an asset without a file as unreadable', async () => {
-    jest
-      .mocked(launchImageLibrary)
-      .mockResolvedValue({assets: [{uri: 'file:///missing.jpg'}]});
+  it('returns the other images when one has no file', async () => {
+    const assets = [
+      {uri: 'file:///missing.jpg'},
+      {uri: writeCacheFile('b.jpg', 'b')},
+    ];
+    jest.mocked(launchImageLibrary).mockResolvedValue({assets});
 
-    await expect(pickerService.pickImages(1)).rejects.toMatchObject({
-      code: 'unreadable',
-    });
+    const files = await pickerService.pickImages(2);
+
+    expect(readFileText(files[1].uri)).toBe('b');
   });
 
   it.each([

@@ -1,3 +1,4 @@
+import {exists} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -57,7 +58,6 @@ export const pickerService: PickerService = {
     runFileOperation(async () =>
       importImages(
         await launchImageLibrary({...IMAGE_OPTIONS, selectionLimit: maxCount}),
-        maxCount,
       ),
     ),
   takePhoto: () =>
@@ -65,7 +65,6 @@ export const pickerService: PickerService = {
       await requireCameraPermission();
       return importImages(
         await launchCamera({...IMAGE_OPTIONS, presentationStyle: 'fullScreen'}),
-        1,
       );
     }),
   pickDocument: () =>
@@ -86,21 +85,23 @@ async function requireCameraPermission(): Promise<void> {
   }
 }
 
-async function importImages(
-  {errorCode, assets = []}: ImagePickerResponse,
-  maxCount: number,
-): Promise<PickedFile[]> {
+async function importImages({
+  errorCode,
+  assets = [],
+}: ImagePickerResponse): Promise<PickedFile[]> {
   if (errorCode) {
     throw new FileError(IMAGE_PICKER_ERRORS[errorCode]);
   }
-  const pickedFiles = await Promise.all(assets.map(importImage));
-  // Android ignores `selectionLimit` where the system photo picker is missing.
-  return pickedFiles.slice(0, maxCount);
+  return Promise.all(assets.map(importImage));
 }
 
 async function importImage({uri}: Asset): Promise<PickedFile> {
   if (!uri) {
     throw new FileError('unreadable');
+  }
+  // iOS returns a URI without a file for a photo that it could not fetch from iCloud.
+  if (!(await exists(convertUriToPath(uri)))) {
+    return {uri, fileName: null};
   }
   return {uri: await moveToTemporaryDirectory(uri), fileName: null};
 }
