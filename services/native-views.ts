@@ -16,6 +16,8 @@ export interface ImageViewProps {
   /** The URI of a local file. */
   uri: string;
   contentFit: 'contain' | 'cover';
+  /** Decodes the image at its own resolution instead of the view's. */
+  isZoomable?: boolean;
   /** Omitted for a decorative image. */
   accessibilityLabel?: string;
   onError?: () => void;

@@ -23,6 +23,12 @@ it('hides an image without a label from screen readers', () => {
   expect(screen.root).toHaveProp('accessible', false);
 });
 
+it('decodes a zoomable image at full resolution', () => {
+  render(<ImageView uri="file:///a.jpg" contentFit="contain" isZoomable />);
+
+  expect(screen.root).toHaveProp('allowDownscaling', false);
+});
+
 it('reports the first page when a PDF has loaded', () => {
   const onPageChange = jest.fn();
   render(<PdfView uri="file:///a.pdf" onPageChange={onPageChange} />);

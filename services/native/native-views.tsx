@@ -42,6 +42,7 @@ function DateTimePicker({
 function ImageView({
   uri,
   contentFit,
+  isZoomable,
   accessibilityLabel,
   onError,
   style,
@@ -53,6 +54,7 @@ function ImageView({
       // The source is a local file, so a disk cache would only duplicate it.
       cachePolicy="memory"
       contentFit={contentFit}
+      allowDownscaling={!isZoomable}
       accessible={accessibilityLabel !== undefined}
       accessibilityLabel={accessibilityLabel}
       onError={onError}

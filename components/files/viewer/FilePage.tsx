@@ -59,6 +59,7 @@ function LocalFilePage({
       <views.ImageView
         uri={uri}
         contentFit="contain"
+        isZoomable
         accessibilityLabel={label}
         onError={() => setIsUnreadable(true)}
         style={styles.content}
