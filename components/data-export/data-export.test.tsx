@@ -19,9 +19,20 @@ import {
   buildService,
 } from '../../__tests__/support/record-builders';
 import {launchApp, renderApp} from '../../__tests__/support/render-app';
-import {openTestAccount} from '../../__tests__/support/test-account';
+import {
+  getOpenSession,
+  launchSession,
+  openTestAccount,
+  TEST_EMAIL,
+} from '../../__tests__/support/test-account';
+import {createOfflineServices} from '../../__tests__/support/test-files';
 import {buildFileBytes, createFakeServices} from '../../dev/fakes';
+import {createAccount} from '../../models/account';
+import {upsertRecord} from '../../models/record-changes';
 import {deleteBoat} from '../../store/boats/boat-thunks';
+import {commitChanges} from '../../store/records/commit-changes';
+import {SessionStorage} from '../../store/session/session-storage';
+import {restoreScreenDismissed} from '../../store/sync/sync-slice';
 import {SYNC_DELAY_MS} from '../../store/sync/sync-task';
 
 const RECEIPT_PATH = 'Sea Lark/Receipts/2027-06-14 Water pump.pdf';
@@ -37,6 +48,22 @@ async function launchWithRecords() {
     attachment: [buildAttachment({ownerType: 'service', ownerId: service.id})],
   };
   return launchApp(await createRestoredServices({records}));
+}
+
+/** An offline phone whose user has postponed the restore and added a boat. */
+async function launchBeforeRestore() {
+  const services = createOfflineServices();
+  const {token, user} = services.server.createSession(TEST_EMAIL);
+  await new SessionStorage(services).activateAccount(
+    createAccount(user, 0),
+    token,
+  );
+  const sessionManager = await launchSession(services);
+  const {store} = getOpenSession(sessionManager).accountStore;
+  store.dispatch(restoreScreenDismissed());
+  await store.dispatch(commitChanges([upsertRecord('boat', buildBoat())]));
+  await sessionManager.closeSession();
+  await launchApp(services);
 }
 
 async function openAccountExport() {
@@ -72,6 +99,14 @@ describe('ZIP export', () => {
     await pressButton(/^Export everything/);
 
     expect(screen.getByText(/^Once you have a boat/)).toBeOnTheScreen();
+  });
+
+  it('warns that the restore has not finished', async () => {
+    await launchBeforeRestore();
+    await pressButton('Settings');
+    await pressButton(/^Export everything/);
+
+    expect(screen.getByText(/still being restored/)).toBeOnTheScreen();
   });
 
   it('says how much it will download', async () => {
@@ -294,6 +329,18 @@ describe('service history', () => {
     );
 
     expect(screen.getByText('Boat deleted')).toBeOnTheScreen();
+  });
+
+  it('offers to share a PDF that it cannot display', async () => {
+    const {fileStorage, printing} = await openBoatTool(/^Service history PDF/);
+    jest
+      .spyOn(printing, 'printToPdf')
+      .mockResolvedValue(fileStorage.writeTemporaryFile(new Uint8Array(8)));
+
+    await pressButton('Create PDF');
+
+    expect(screen.getByText(/^It can’t be shown here/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Share PDF'})).toBeEnabled();
   });
 
   it('says that printing failed', async () => {

@@ -89,7 +89,7 @@ it('shares all pages of a scan at once', async () => {
 it('does not share a scan until its last page has downloaded', async () => {
   const services = createFakeServices();
   services.fileTransfer.setDelay(4000);
-  await renderDocument({services, pageTypes: ['image/jpeg', 'image/jpeg']});
+  await renderDocument({services, pageTypes: Array(3).fill('image/jpeg')});
   await performAction(() => services.clock.advanceBy(4000));
   await openDocument();
 

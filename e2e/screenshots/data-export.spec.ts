@@ -1,10 +1,12 @@
 import {expect, test, type Page} from '@playwright/test';
+import {PRINT_PATH} from '../../dev/preview/routes';
 import {
   captureScreen,
   openPreview,
   setOnline,
   testDisplayVariants,
 } from '../support';
+import {removeStoredFiles, removeStoredRecords} from '../support/device-data';
 import {clickButton, openBoatDetail} from './boat-navigation';
 
 const PRINT_TIMEOUT_MS = 60_000;
@@ -34,17 +36,6 @@ async function createPdf(page: Page, name: string) {
   const download = page.waitForEvent('download');
   await clickButton(page, 'Share PDF');
   await (await download).saveAs(`screenshots/${name}.pdf`);
-}
-
-/** Relaunches offline, as a new phone that has the records but none of their files. */
-async function removeLocalFiles(page: Page) {
-  await setOnline(page, false);
-  await page.evaluate(() => {
-    const {fileStorage} = window.hullkeepPreview;
-    return fileStorage.removeFile(fileStorage.resolveUri('files'));
-  });
-  await expect(page.getByRole('tab').first()).toBeVisible();
-  await page.reload();
 }
 
 testDisplayVariants('export', {account: 'demo'}, openAccountExport);
@@ -87,7 +78,7 @@ test('export with missing files', async ({page}) => {
     account: 'demo',
     beforeLaunch: services => services.fileTransfer.setDelay(60_000),
   });
-  await removeLocalFiles(page);
+  await removeStoredFiles(page);
   await openAccountExport(page);
   await captureScreen(page, 'export-offline');
   await clickButton(page, 'Create ZIP file');
@@ -98,6 +89,18 @@ test('export with missing files', async ({page}) => {
   await expect(page.getByText('Downloading files')).toBeVisible();
   await page.evaluate(() => window.hullkeepPreview.clock.advanceBy(60_000));
   await captureScreen(page, 'export-downloading');
+});
+
+test('export during a restore', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await removeStoredRecords(page);
+  await clickButton(page, 'Use what’s on this phone');
+  await clickButton(page, /^Add .*boat/);
+  await page.getByLabel('Name', {exact: true}).fill('Tern');
+  await clickButton(page, 'Save');
+  await clickButton(page, /^Export records/);
+  await expect(page.getByText('still being restored')).toBeVisible();
+  await captureScreen(page, 'export-restoring');
 });
 
 test('service history', async ({page}) => {
@@ -114,4 +117,13 @@ test('service history with long text', async ({page}) => {
   await createPdf(page, 'service-history-long');
   await clickButton(page, 'Details');
   await captureScreen(page, 'service-history-omitted');
+});
+
+test('service history without a preview', async ({page}) => {
+  await page.route(PRINT_PATH, route => route.fulfill({body: 'Not a PDF'}));
+  await openPreview(page, {account: 'demo'});
+  await openServiceHistory(page);
+  await clickButton(page, 'Create PDF');
+  await expect(page.getByText('It can’t be shown here')).toBeVisible();
+  await captureScreen(page, 'service-history-no-preview');
 });

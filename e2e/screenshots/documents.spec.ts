@@ -6,6 +6,7 @@ import {
   testDisplayVariants,
 } from '../support';
 import {buildPdfFile, chooseFiles} from '../support/choose-files';
+import {removeStoredFiles} from '../support/device-data';
 import {getButton} from '../support/get-button';
 
 async function openDocumentsTab(page: Page) {
@@ -32,16 +33,6 @@ async function saveNewDocument(page: Page) {
   ]);
   await expect(getButton(page, 'Remove page 1')).toBeVisible();
   await getButton(page, 'Save').click();
-}
-
-/** Relaunches offline with every record and no file, as after an interrupted restore. */
-async function removeStoredFiles(page: Page) {
-  await setOnline(page, false);
-  await page.evaluate(() => {
-    const {fileStorage} = window.hullkeepPreview;
-    return fileStorage.removeFile(fileStorage.resolveUri('files'));
-  });
-  await page.reload();
 }
 
 testDisplayVariants('documents', {account: 'demo'}, async page => {
@@ -180,6 +171,17 @@ test.describe('demo account', () => {
     await expect(page.getByRole('progressbar')).toBeVisible();
     await page.evaluate(() => window.hullkeepPreview.clock.advanceBy(200_000));
     await captureScreen(page, 'document-viewer-downloading');
+  });
+
+  test('failed download', async ({page}) => {
+    await removeStoredFiles(page);
+    await page.evaluate(() =>
+      window.hullkeepPreview.fileStorage.setDiskFull(true),
+    );
+    await setOnline(page, true);
+    await openDocument(page, 'Third-party cover');
+    await expect(getButton(page, 'Try again')).toBeVisible();
+    await captureScreen(page, 'document-viewer-download-failed');
   });
 
   test('unreadable document', async ({page}) => {
