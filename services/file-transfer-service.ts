@@ -1,12 +1,12 @@
 import type {ApiSchemas, MimeType} from '../models/records';
 
-interface TransferRequest {
+export interface TransferOptions {
   signal: AbortSignal;
   /** Receives the transferred fraction, from 0 to 1. */
   onProgress: (fraction: number) => void;
 }
 
-export interface UploadRequest extends TransferRequest {
+export interface UploadRequest extends TransferOptions {
   /** The ID of the photo or attachment. */
   id: string;
   ownerType: ApiSchemas['FileOwnerType'];
@@ -15,7 +15,7 @@ export interface UploadRequest extends TransferRequest {
   uri: string;
 }
 
-export interface DownloadRequest extends TransferRequest {
+export interface DownloadRequest extends TransferOptions {
   storageKey: string;
   expectedSizeBytes: number;
 }

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {addPhotos, openBoatDetail} from '../support/file-interactions';
+import {openBoatDetail} from '../support/boat-interactions';
+import {addPhotos} from '../support/file-interactions';
 import {buildBoat} from '../support/record-builders';
 import {renderApp} from '../support/render-app';
 import {buildSelectedFile, MEGABYTE} from '../support/test-files';

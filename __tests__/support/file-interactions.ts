@@ -40,11 +40,6 @@ export function openDocument() {
   return pressButton(/^Hull and liability/);
 }
 
-export async function openBoatDetail() {
-  await pressButton('Boats');
-  await pressButton(/^Sea Lark/);
-}
-
 export async function addPhotos(services: FakeServices, files: SelectedFile[]) {
   services.pickers.queueFiles(files);
   await pressButton(/^Add photo/);

@@ -1,8 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  addPhotos,
-  openBoatDetail,
-} from '../../__tests__/support/file-interactions';
+import {openBoatDetail} from '../../__tests__/support/boat-interactions';
+import {addPhotos} from '../../__tests__/support/file-interactions';
 import {
   chooseDialogAction,
   performAction,
@@ -105,14 +103,12 @@ describe('a boat with 29 photos', () => {
   });
 
   it('takes one photo from a picker that ignores its limit', async () => {
-    jest
-      .spyOn(services.pickers, 'pickImages')
-      .mockResolvedValue(
-        [IMAGE, IMAGE].map(({bytes}) => ({
-          uri: services.fileStorage.writeTemporaryFile(bytes),
-          fileName: null,
-        })),
-      );
+    jest.spyOn(services.pickers, 'pickImages').mockResolvedValue(
+      [IMAGE, IMAGE].map(({bytes}) => ({
+        uri: services.fileStorage.writeTemporaryFile(bytes),
+        fileName: null,
+      })),
+    );
     await addPhotos(services, []);
 
     expect(services.fileStorage.listStoredFiles()).toHaveLength(1);

@@ -1,18 +1,14 @@
 import {ConnectionError} from '../api-errors';
+import type {TransferOptions} from '../file-transfer-service';
 
 const INACTIVITY_TIMEOUT_MS = 60_000;
-
-interface TransferControls {
-  signal: AbortSignal;
-  onProgress: (fraction: number) => void;
-}
 
 /**
  * Runs `transfer` with a copy of `request` whose signal also aborts after
  * `INACTIVITY_TIMEOUT_MS` without a call to `onProgress`.
  */
 export async function runWithInactivityTimeout<
-  Request extends TransferControls,
+  Request extends TransferOptions,
   Result,
 >(
   request: Request,

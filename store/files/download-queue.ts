@@ -1,12 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getLocalFilePath} from '../../models/local-file';
 import {addLocalFile} from '../../models/record-changes';
+import type {TransferOptions} from '../../services/file-transfer-service';
 import type {Unsubscribe} from '../../services/subscription';
 import {selectMissingPages} from '../documents/document-selectors';
 import {tryCommitChanges} from '../records/try-commit-changes';
 import type {AppThunk, RootState, TaskContext} from '../store-types';
 import {selectFileRecord, selectLocalFile} from './file-selectors';
-import {startTransferQueue, type TransferOptions} from './transfer-queue';
+import {startTransferQueue} from './transfer-queue';
 import {selectRequestedFileIds} from './transfers-slice';
 
 const selectDownloadablePageIds = createSelector(

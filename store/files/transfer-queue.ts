@@ -4,6 +4,7 @@ import {
 } from '../../models/files/transfer-status';
 import {ApiError, isRequestError} from '../../services/api-errors';
 import {FileError} from '../../services/file-error';
+import type {TransferOptions} from '../../services/file-transfer-service';
 import type {Unsubscribe} from '../../services/subscription';
 import {selectCanReachServer} from '../device/device-slice';
 import type {AppThunk, RootState, TaskContext} from '../store-types';
@@ -17,11 +18,6 @@ import {
   transferProgressed,
   transferStarted,
 } from './transfers-slice';
-
-export interface TransferOptions {
-  signal: AbortSignal;
-  onProgress: (fraction: number) => void;
-}
 
 interface QueueDefinition {
   /** Selects the files that still need the transfer, in order. */

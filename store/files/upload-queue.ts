@@ -3,6 +3,7 @@ import {canRetryUpload} from '../../models/files/transfer-status';
 import type {UploadRefusal} from '../../models/local-file';
 import {ApiError} from '../../services/api-errors';
 import {FileError} from '../../services/file-error';
+import type {TransferOptions} from '../../services/file-transfer-service';
 import type {Unsubscribe} from '../../services/subscription';
 import {retryStorageWrite} from '../device/device-task';
 import {changesCommitted} from '../records/commit-changes';
@@ -17,7 +18,7 @@ import {
   uploadsRequeued,
   uploadSucceeded,
 } from './local-files-reducer';
-import {startTransferQueue, type TransferOptions} from './transfer-queue';
+import {startTransferQueue} from './transfer-queue';
 import {backoffsReset} from './transfers-slice';
 import {selectUploadStatus, selectWaitingUploadIds} from './upload-selectors';
 
