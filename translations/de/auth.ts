@@ -11,7 +11,7 @@ export const auth: Translation['auth'] = {
       'Du brauchst kein Passwort. Wir mailen dir einen sechsstelligen Code und legen dein Konto an, falls du neu bist.',
   },
   code: {
-    prompt: 'Gib den Code aus unserer E-Mail ein. Sie ging an',
+    prompt: 'Dein Code ging per E-Mail an',
     label: 'Anmeldecode',
     resendCountdown: 'Neuer Code in {{time}} möglich',
     resend: 'Neuen Code senden',

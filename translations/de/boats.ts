@@ -16,7 +16,7 @@ export const boats: Translation['boats'] = {
   },
   form: {
     newTitle: 'Neues Boot',
-    editTitle: 'Boot bearbeiten',
+    editTitle: 'Boot ändern',
     nameHint: 'Für den Anfang reicht der Name.',
     buildGroup: 'Zum Boot',
     papersGroup: 'Aus den Bootspapieren',

@@ -32,7 +32,7 @@ export const common: Translation['common'] = {
   },
   units: {L: 'L', gal: 'gal', m: 'm', ft: 'ft', hours: 'h'},
   quantity: '{{value}} {{unit}}',
-  hours: '{{value}} h',
+  hours: '{{value}}\u00a0h',
   currency: {label: 'Währung', search: 'Währung suchen'},
   boatSwitcher: {
     allBoats: 'Alle Boote',

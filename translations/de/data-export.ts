@@ -123,7 +123,7 @@ export const dataExport: Translation['dataExport'] = {
     firstReadingDate: 'Datum des ersten Zählerstands',
     currentHours: 'Aktuelle Betriebsstunden',
     meterReplacements: 'Zählertausch',
-    meterReplacement: '{{date}}: Übertrag {{hours, number}} h',
+    meterReplacement: '{{date}}: Übertrag {{hours, number}}\u00a0h',
     previousDocument: 'Ersetzt',
     file: 'Datei',
     owner: 'Gehört zu',

@@ -62,7 +62,7 @@ export const documents: Translation['documents'] = {
   },
   form: {
     newTitle: 'Neues Dokument',
-    editTitle: 'Dokument bearbeiten',
+    editTitle: 'Dokument ändern',
     renewTitle: 'Dokument erneuern',
     renewHint:
       'Füge das neue Dokument hinzu und prüfe seine Laufzeit. Das alte bleibt lesbar, ohne Benachrichtigungen.',

@@ -22,7 +22,7 @@ export const engines: Translation['engines'] = {
   },
   form: {
     newTitle: 'Neuer Motor',
-    editTitle: 'Motor bearbeiten',
+    editTitle: 'Motor ändern',
     makeExample: 'z. B. Yanmar',
     modelExample: 'z. B. 3YM30',
     positionExample: 'z. B. Steuerbord',

@@ -34,7 +34,7 @@ export const expenses: Translation['expenses'] = {
   },
   form: {
     newTitle: 'Neue Ausgabe',
-    editTitle: 'Ausgabe bearbeiten',
+    editTitle: 'Ausgabe ändern',
     notesPlaceholder: 'Wofür war die Ausgabe?',
     amountRequired: 'Gib den Betrag ein.',
     saved: 'Ausgabe gespeichert',

@@ -18,7 +18,7 @@ export const notifications: Translation['notifications'] = {
     inDays_other: 'Läuft in {{count, number}} Tagen ab',
   },
   hours: {
-    due: 'Fällig in {{hours, number}} h Laufzeit',
+    due: 'Fällig in {{hours, number}}\u00a0h Laufzeit',
     overdue: 'Nach Betriebsstunden überfällig',
   },
   forecast: 'Bei deiner Nutzung bald fällig. Prüfe den Betriebsstundenzähler.',

@@ -14,7 +14,7 @@ export const trips: Translation['trips'] = {
   duration: {
     minutes: '{{minutes}} min',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
-    daysAndHours: '{{days}} T. {{hours}} h',
+    daysAndHours: '{{days}} T. {{hours}}\u00a0h',
   },
   totals: {
     trips_one: 'Törn',
@@ -33,7 +33,7 @@ export const trips: Translation['trips'] = {
   },
   form: {
     newTitle: 'Törn eintragen',
-    editTitle: 'Törn bearbeiten',
+    editTitle: 'Törn ändern',
     fromPlaceholder: 'Hafen oder Ankerplatz',
     hoursPlaceholder: 'Zählerstand bei Ankunft',
     fromRequired: 'Gib ein, wo der Törn begonnen hat.',

@@ -16,7 +16,7 @@ export const boats: Translation['boats'] = {
   },
   form: {
     newTitle: 'Nieuwe boot',
-    editTitle: 'Boot bewerken',
+    editTitle: 'Bewerk boot',
     nameHint: 'Een naam is genoeg om te beginnen.',
     buildGroup: 'Over de boot',
     papersGroup: 'Uit de scheepspapieren',

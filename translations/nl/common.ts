@@ -32,7 +32,7 @@ export const common: Translation['common'] = {
   },
   units: {L: 'L', gal: 'gal', m: 'm', ft: 'ft', hours: 'u'},
   quantity: '{{value}} {{unit}}',
-  hours: '{{value}} u',
+  hours: '{{value}}\u00a0u',
   currency: {label: 'Valuta', search: 'Valuta zoeken'},
   boatSwitcher: {
     allBoats: 'Alle boten',

@@ -122,7 +122,7 @@ export const dataExport: Translation['dataExport'] = {
     firstReadingDate: 'Datum eerste urenstand',
     currentHours: 'Huidige draaiuren',
     meterReplacements: 'Vervangen urentellers',
-    meterReplacement: '{{date}}: correctie {{hours, number}} u',
+    meterReplacement: '{{date}}: correctie {{hours, number}}\u00a0u',
     previousDocument: 'Vervangt',
     file: 'Bestand',
     owner: 'Hoort bij',

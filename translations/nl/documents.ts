@@ -63,8 +63,8 @@ export const documents: Translation['documents'] = {
   },
   form: {
     newTitle: 'Nieuw document',
-    editTitle: 'Document bewerken',
-    renewTitle: 'Document vernieuwen',
+    editTitle: 'Bewerk document',
+    renewTitle: 'Vernieuw document',
     renewHint:
       'Voeg het nieuwe document toe en controleer de datums. Het oude blijft leesbaar, zonder meldingen.',
     type: 'Soort',

@@ -22,7 +22,7 @@ export const engines: Translation['engines'] = {
   },
   form: {
     newTitle: 'Nieuwe motor',
-    editTitle: 'Motor bewerken',
+    editTitle: 'Bewerk motor',
     makeExample: 'bijv. Yanmar',
     modelExample: 'bijv. 3YM30',
     positionExample: 'bijv. Stuurboord',

@@ -34,7 +34,7 @@ export const expenses: Translation['expenses'] = {
   },
   form: {
     newTitle: 'Nieuwe uitgave',
-    editTitle: 'Uitgave bewerken',
+    editTitle: 'Bewerk uitgave',
     notesPlaceholder: 'Waar was het voor?',
     amountRequired: 'Voer het bedrag in.',
     saved: 'Uitgave opgeslagen',

@@ -18,7 +18,7 @@ export const notifications: Translation['notifications'] = {
     inDays_other: 'Verloopt over {{count, number}} dagen',
   },
   hours: {
-    due: 'Te doen over {{hours, number}} u draaien',
+    due: 'Te doen over {{hours, number}}\u00a0u draaien',
     overdue: 'Draaiuren overschreden',
   },
   forecast: 'Bij je huidige gebruik binnenkort te doen. Kijk op de urenteller.',

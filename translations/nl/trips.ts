@@ -12,8 +12,8 @@ export const trips: Translation['trips'] = {
   runHours: 'motor {{hours}}',
   duration: {
     minutes: '{{minutes}} min',
-    hoursAndMinutes: '{{hours}} u {{minutes}} min',
-    daysAndHours: '{{days}} d {{hours}} u',
+    hoursAndMinutes: '{{hours}}\u00a0u {{minutes}} min',
+    daysAndHours: '{{days}} d {{hours}}\u00a0u',
   },
   totals: {
     trips_one: 'tocht',
@@ -32,7 +32,7 @@ export const trips: Translation['trips'] = {
   },
   form: {
     newTitle: 'Tocht vastleggen',
-    editTitle: 'Tocht bewerken',
+    editTitle: 'Bewerk tocht',
     fromPlaceholder: 'Haven of ankerplaats',
     hoursPlaceholder: 'Urenstand bij aankomst',
     fromRequired: 'Voer in waar de tocht begon.',
