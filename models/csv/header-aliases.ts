@@ -97,11 +97,11 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
   },
   engineHours: {
     en: 'Engine hours|Engine hrs|Eng hours|Eng hrs|Motor hours|Hour meter|Meter reading|Odometer',
-    de: 'Motorstunden|Betriebsstunden|Zählerstand',
+    de: 'Betriebsstunden|Motorstunden|Zählerstand',
     es: 'Horas de motor|Horas del motor|Horas motor|Horómetro',
     fr: 'Heures moteur|Heures de moteur|Heures du moteur|Horamètre|Compteur',
     it: 'Ore motore|Ore del motore|Ore di moto|Contaore',
-    nl: 'Motoruren|Draaiuren|Urenstand',
+    nl: 'Draaiuren|Motoruren|Urenstand',
   },
   hours: {
     en: 'Hours|Hrs',
