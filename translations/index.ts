@@ -2,9 +2,12 @@
 import 'intl-pluralrules';
 import {createInstance, type i18n as I18n} from 'i18next';
 import type {Formatters} from '../models/formatters';
-import type {Language} from '../models/locale';
+import {LANGUAGES, type Language} from '../models/locale';
 import {de} from './de';
 import {en} from './en';
+import {es} from './es';
+import {fr} from './fr';
+import {it} from './it';
 import {nl} from './nl';
 
 export type Translation = typeof en;
@@ -15,16 +18,23 @@ declare module 'i18next' {
   }
 }
 
+export const TRANSLATIONS: Record<Language, Translation> = {
+  en,
+  de,
+  es,
+  fr,
+  it,
+  nl,
+};
+
 export function createI18n(language: Language, formatters: Formatters): I18n {
   const i18n = createInstance();
   i18n.init({
     lng: language,
     fallbackLng: 'en',
-    resources: {
-      en: {translation: en},
-      de: {translation: de},
-      nl: {translation: nl},
-    },
+    resources: Object.fromEntries(
+      LANGUAGES.map(code => [code, {translation: TRANSLATIONS[code]}]),
+    ),
     initAsync: false,
     // React Native renders strings as text. Code that builds HTML escapes them itself.
     interpolation: {escapeValue: false},
