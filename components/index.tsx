@@ -12,6 +12,7 @@ import type {ReactElement} from 'react';
 import {DARK_COLORS, LIGHT_COLORS} from '../styles/colors';
 import {useIsDarkMode} from '../styles/theme';
 import {TabBar} from './app/TabBar';
+import {TabPreloader, type TabPreloaderProps} from './app/TabPreloader';
 import {boatModals} from './boats';
 import {csvImportModals} from './csv-import';
 import {dataExportModals} from './data-export';
@@ -50,10 +51,17 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+function renderTabPreloader(props: TabPreloaderProps): ReactElement {
+  return <TabPreloader {...props} />;
+}
+
 function TabNavigator(): ReactElement {
   useNotificationNavigation();
   return (
-    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+    <Tabs.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={renderTabBar}
+      layout={renderTabPreloader}>
       <Tabs.Screen name="HomeTab" component={HomeNavigator} />
       <Tabs.Screen name="MaintenanceTab" component={MaintenanceNavigator} />
       <Tabs.Screen name="DocumentsTab" component={DocumentsNavigator} />
