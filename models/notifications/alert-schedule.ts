@@ -25,9 +25,16 @@ export interface AlertSources {
   settings: {maintenance: boolean; documents: boolean};
 }
 
+interface AlertGroup {
+  date: IsoDate;
+  alerts: DatedAlert[];
+}
+
 export interface AlertSchedule {
-  /** Earliest first. */
-  groups: {date: IsoDate; alerts: DatedAlert[]}[];
+  /** The future alerts, earliest first. */
+  groups: AlertGroup[];
+  /** Today's alerts, once their delivery time has passed. */
+  elapsedGroup: AlertGroup | null;
   /** The next value of `AlertSources.forecastAlertDates`. */
   forecastAlertDates: ForecastAlertDates;
 }
@@ -48,10 +55,16 @@ export function buildAlertSchedule(
   const maintenanceAlerts = statuses
     .flatMap(({reminder}) => listReminderAlerts(reminder))
     .concat(forecastAlerts);
-  const futureAlerts = [
+  const enabledAlerts = [
     ...(settings.maintenance ? maintenanceAlerts : []),
     ...(settings.documents ? documents.flatMap(listDocumentAlerts) : []),
-  ].filter(alert => alert.date >= firstDate);
+  ];
+  const futureAlerts = enabledAlerts.filter(({date}) => date >= firstDate);
+  const elapsedAlerts = enabledAlerts.filter(
+    ({date}) => date === today && date < firstDate,
+  );
+  const elapsedGroup =
+    elapsedAlerts.length > 0 ? {date: today, alerts: elapsedAlerts} : null;
 
   const groups = Array.from(
     groupByKey(futureAlerts, alert => alert.date),
@@ -66,7 +79,7 @@ export function buildAlertSchedule(
       .filter(alert => alert.date < firstDate || scheduledAlerts.has(alert))
       .map(alert => [getForecastKey(alert.subject), alert.date]),
   );
-  return {groups, forecastAlertDates};
+  return {groups, elapsedGroup, forecastAlertDates};
 }
 
 /** Changed due hours get a new forecast alert. */

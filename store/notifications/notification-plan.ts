@@ -35,19 +35,20 @@ function createContentContext(state: RootState, t: TFunction): ContentContext {
   };
 }
 
-/** Returns the notifications that must be pending, and stores the dates of their forecast alerts. */
+/** Returns the notifications from today on, and stores the dates of their forecast alerts. */
 export function planNotifications(): AppThunk<PlannedNotification[]> {
   return (dispatch, getState, {services, t}) => {
     const sources = selectAlertSources(getState());
     const context = createContentContext(getState(), t);
-    const {groups, forecastAlertDates} = buildAlertSchedule(
+    const {groups, elapsedGroup, forecastAlertDates} = buildAlertSchedule(
       sources,
       services.clock.getNow(),
     );
     if (!isEqual(forecastAlertDates, sources.forecastAlertDates)) {
       dispatch(forecastAlertsScheduled(forecastAlertDates));
     }
-    return groups.map(({date, alerts}) => ({
+    const plannedGroups = elapsedGroup ? [elapsedGroup, ...groups] : groups;
+    return plannedGroups.map(({date, alerts}) => ({
       notification: buildNotification(`alerts-${date}`, alerts, context),
       deliveryTime: getDeliveryTime(date),
     }));

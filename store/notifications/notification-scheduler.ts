@@ -8,9 +8,9 @@ export interface PlannedNotification {
 }
 
 interface SchedulerOptions {
-  services: Pick<AppServices, 'crashReports' | 'notifications'>;
+  services: Pick<AppServices, 'clock' | 'crashReports' | 'notifications'>;
   channelName: string;
-  /** Returns every notification that must be pending now. */
+  /** Returns the future notifications, and any past one that is still current. */
   getPlan: () => readonly PlannedNotification[];
 }
 
@@ -26,7 +26,7 @@ export interface NotificationScheduler {
 }
 
 export function createNotificationScheduler({
-  services: {crashReports, notifications},
+  services: {clock, crashReports, notifications},
   channelName,
   getPlan,
 }: SchedulerOptions): NotificationScheduler {
@@ -64,6 +64,10 @@ export function createNotificationScheduler({
     });
   }
 
+  function enqueueDisplay(notification: LocalNotification): void {
+    enqueueOperation(() => notifications.displayNotification(notification));
+  }
+
   async function reconcileNotifications(): Promise<void> {
     const pendingIds = await notifications.listScheduledIds();
     if (isStopped) {
@@ -74,13 +78,23 @@ export function createNotificationScheduler({
     sentById = new Map();
 
     const plan = getPlan();
-    const plannedIds = plan.map(({notification}) => notification.id);
-    const obsoleteIds = pendingIds.filter(id => !plannedIds.includes(id));
+    const now = clock.getNow();
+    const futurePlan = plan.filter(({deliveryTime}) => deliveryTime > now);
+    // Android can defer an inexact alarm, or lose one that it still lists.
+    const undeliveredPlan = plan.filter(
+      ({notification, deliveryTime}) =>
+        deliveryTime <= now && pendingIds.includes(notification.id),
+    );
+    const futureIds = futurePlan.map(({notification}) => notification.id);
+    const obsoleteIds = pendingIds.filter(id => !futureIds.includes(id));
     // Cancelling first keeps the count below the system's limit.
     if (obsoleteIds.length > 0) {
       await notifications.cancelScheduled(obsoleteIds);
     }
-    for (const planned of plan) {
+    for (const {notification} of undeliveredPlan) {
+      enqueueDisplay(notification);
+    }
+    for (const planned of futurePlan) {
       const {id} = planned.notification;
       if (pendingIds.includes(id) && isEqual(previousById?.get(id), planned)) {
         sentById.set(id, planned);
@@ -102,8 +116,7 @@ export function createNotificationScheduler({
       isRecreationRequired = true;
       enqueueReconciliation();
     },
-    displayNotification: notification =>
-      enqueueOperation(() => notifications.displayNotification(notification)),
+    displayNotification: enqueueDisplay,
     stop() {
       isStopped = true;
     },

@@ -19,11 +19,14 @@ import {
   upsertRecord,
   type Change,
 } from '../../models/record-changes';
+import {selectUrgentReminderCount} from '../maintenance/reminder-selectors';
 import {commitChanges} from '../records/commit-changes';
 import {alertSettingsEdited} from '../settings/settings-slice';
 import {SYNC_DELAY_MS} from '../sync/sync-task';
 import {selectShowsPermissionBanner} from './alert-selectors';
 import {LAUNCH_RECONCILIATION_DELAY_MS} from './notifications-task';
+
+const MAX_PULL_PAGE_SIZE = 1000;
 
 const reminder = buildReminder({dueDate: '2027-09-01'});
 const hoursReminder = buildReminder({
@@ -160,12 +163,49 @@ describe('a scheduled reminder', () => {
     expect(schedule).toHaveBeenCalledTimes(2);
   });
 
+  it('is not displayed again on foreground after its delivery', async () => {
+    const onDisplay = jest.fn();
+    notifications.onDisplay(onDisplay);
+    account.services.clock.advanceTo(new Date('2027-08-25T09:05'));
+
+    await enterForeground();
+
+    expect(onDisplay).toHaveBeenCalledTimes(1);
+  });
+
   it('is not reconciled when an expense is saved', async () => {
     const listIds = jest.spyOn(notifications, 'listScheduledIds');
 
     await saveChanges(upsertRecord('expense', buildExpense()));
 
     expect(listIds).not.toHaveBeenCalled();
+  });
+});
+
+describe('an alert that the system has not delivered by 09:05', () => {
+  beforeEach(async () => {
+    const {scheduleNotification} = notifications;
+    jest
+      .spyOn(notifications, 'scheduleNotification')
+      .mockImplementationOnce(notification =>
+        scheduleNotification(notification, new Date('2027-08-25T09:40')),
+      );
+    await saveChanges(upsertRecord('reminder', reminder));
+    account.services.clock.advanceTo(new Date('2027-08-25T09:05'));
+  });
+
+  it('is displayed on foreground', async () => {
+    await enterForeground();
+
+    expect(notifications.listDisplayed()).toMatchObject([
+      {body: 'Sea Lark: Due in 7 days'},
+    ]);
+  });
+
+  it('is not displayed again by the system', async () => {
+    await enterForeground();
+
+    expect(listScheduledIds()).toEqual(['alerts-2027-09-01']);
   });
 });
 
@@ -232,6 +272,27 @@ describe('a reminder due at 150 h', () => {
     expect(services.notifications.listDisplayed()).toMatchObject([
       {body: 'Sea Lark: Overdue by engine hours'},
     ]);
+  });
+
+  it('does not alert for a reading on a later page of a restore', async () => {
+    await saveChanges(
+      ...Array.from({length: MAX_PULL_PAGE_SIZE}, () =>
+        upsertRecord('expense', buildExpense()),
+      ),
+    );
+    await advanceToSync();
+    await saveReading(151);
+    await advanceToSync();
+    const services = createFakeServices({server: account.services.server});
+    services.notifications.setPermission(true);
+
+    const {store} = await openTestAccount({services});
+    await flushPromises();
+
+    expect({
+      urgentCount: selectUrgentReminderCount(store.getState()),
+      displayed: services.notifications.listDisplayed(),
+    }).toEqual({urgentCount: 1, displayed: []});
   });
 
   it('gets one forecast alert, although the estimate moves after a restart', async () => {
