@@ -1,21 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {useController, useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {formatHoursField} from '../../models/engines/hour-meter';
 import {listCompletableStatuses} from '../../models/maintenance/reminder-completion';
 import type {ReminderStatus} from '../../models/maintenance/reminder-state';
 import {formatStateDetail} from '../../models/maintenance/reminder-text';
 import type {ServiceFormValues} from '../../models/maintenance/service-form';
 import type {Reminder} from '../../models/records';
 import {selectToday} from '../../store/device/device-slice';
-import {selectCurrentHours} from '../../store/engines/engine-selectors';
 import {selectReminderStatuses} from '../../store/maintenance/reminder-selectors';
-import {
-  useAppSelector,
-  useAppStore,
-  useFormatters,
-  useRecord,
-} from '../common/app-hooks';
+import {useAppSelector, useAppStore, useFormatters} from '../common/app-hooks';
 import {Card} from '../common/Card';
 import {CheckboxRow} from '../common/CheckboxRow';
 import {GroupHeading} from '../common/Headings';
@@ -23,6 +16,7 @@ import {joinDetails} from '../common/join-details';
 import {Row} from '../common/Row';
 import {RepeatOriginButton, SuccessorPreview} from './SuccessorPreview';
 import {useNextDueText} from './use-next-due-text';
+import {useSuggestedHours} from './use-suggested-hours';
 
 const COLLAPSED_ROW_COUNT = 4;
 
@@ -36,12 +30,10 @@ export function CompletionFields({
   mainReminderId,
 }: CompletionFieldsProps): ReactElement {
   const store = useAppStore();
-  const formatters = useFormatters();
   const getNextDueText = useNextDueText();
-  const {control, getValues, setValue} = useFormContext<ServiceFormValues>();
+  const {control} = useFormContext<ServiceFormValues>();
   const [boatId, engineId] = useWatch({control, name: ['boatId', 'engineId']});
   const {field} = useController({control, name: 'reminderIds'});
-  const engine = useRecord('engine', engineId);
   // Fixed while the form is open, because saving replaces these reminders with their successors.
   const [statuses] = useState(() => selectReminderStatuses(store.getState()));
   const otherStatuses = listCompletableStatuses(statuses, {
@@ -55,26 +47,11 @@ export function CompletionFields({
   const mainNextDueText = mainReminder && getNextDueText(mainReminder);
   const mainRepeatsByDate =
     mainReminder !== undefined && repeatsByDate(mainReminder);
-
-  function prefillHours(): void {
-    const state = store.getState();
-    const today = selectToday(state);
-    // The current hours would be wrong for an earlier service.
-    if (getValues('engineHours') === '' && getValues('date') === today) {
-      const hours = selectCurrentHours(state, engineId)?.hours ?? null;
-      setValue(
-        'engineHours',
-        formatHoursField(hours, engine, today, formatters),
-      );
-    }
-  }
+  useSuggestedHours(checkedReminders);
 
   function toggleReminder(reminder: Reminder, isChecked: boolean): void {
     const otherIds = field.value.filter(id => id !== reminder.id);
     field.onChange(isChecked ? [...otherIds, reminder.id] : otherIds);
-    if (isChecked && reminder.repeatHours !== null) {
-      prefillHours();
-    }
   }
 
   return (

@@ -1,15 +1,23 @@
 import {useEffect, useRef} from 'react';
 import {useFormContext} from 'react-hook-form';
 import type {ReminderFormValues} from '../../models/maintenance/reminder-form';
+import type {ServiceFormValues} from '../../models/maintenance/service-form';
+
+interface SuggestionOptions {
+  /** The field's default value is the first suggestion, not a stored value. */
+  isInitiallyApplied?: boolean;
+}
 
 /** Fills an empty field when `suggestion` changes, and keeps it current until the user edits the field. */
 export function useSuggestedValue(
-  name: 'dueDate' | 'dueHours' | 'engineId',
+  name: 'dueDate' | 'dueHours' | 'engineId' | 'engineHours',
   suggestion: string | null,
+  {isInitiallyApplied = false}: SuggestionOptions = {},
 ): void {
-  const {getFieldState, getValues, setValue} =
-    useFormContext<ReminderFormValues>();
-  const previousRef = useRef({suggestion, isApplied: false});
+  const {getFieldState, getValues, setValue} = useFormContext<
+    ReminderFormValues | ServiceFormValues
+  >();
+  const previousRef = useRef({suggestion, isApplied: isInitiallyApplied});
 
   useEffect(() => {
     const previous = previousRef.current;

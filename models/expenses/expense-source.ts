@@ -55,11 +55,11 @@ export function applySharedFields(
   fields: SharedFields,
 ): ServiceRecord | Trip {
   return type === 'service'
-    ? updateService(record, fields)
-    : updateTrip(record, fields);
+    ? applySharedFieldsToService(record, fields)
+    : applySharedFieldsToTrip(record, fields);
 }
 
-function updateService(
+export function applySharedFieldsToService(
   service: ServiceRecord,
   {boatId, date, amountCents, currency}: SharedFields,
 ): ServiceRecord {
@@ -73,7 +73,7 @@ function updateService(
   };
 }
 
-function updateTrip(
+function applySharedFieldsToTrip(
   trip: Trip,
   {boatId, date, amountCents, currency}: SharedFields,
 ): Trip {

@@ -1,10 +1,9 @@
 import {compareStrings} from '../collections';
 import {addDays, countDaysBetween, type IsoDate} from '../dates';
-import type {DatedReading} from '../engines/engine-hours';
+import {MAX_READING_AGE_DAYS, type DatedReading} from '../engines/engine-hours';
 import type {ReminderStatus} from './reminder-state';
 
 const WINDOW_DAYS = 90;
-const MAX_READING_AGE_DAYS = 30;
 /** A shorter span, such as one weekend, says little about average use. */
 const MIN_SPAN_DAYS = 7;
 const MAX_HOURS_PER_DAY = 24;

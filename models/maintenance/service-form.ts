@@ -140,9 +140,10 @@ function createServiceHoursSchema(
       ? null
       : convertFieldToLifetimeHours(meterHours, engine, date, stored),
   );
-  const isRequired =
-    engine !== undefined &&
-    reminders.some(reminder => reminder.repeatHours !== null);
+  const isRequired = reminders.some(
+    ({engineId, repeatHours}) =>
+      engineId === engine?.id && repeatHours !== null,
+  );
   return isRequired
     ? requireValue(schema, context.t('maintenance.serviceForm.hoursRequired'))
     : schema;

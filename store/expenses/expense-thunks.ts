@@ -1,3 +1,4 @@
+import {applySharedFieldsToService} from '../../models/expenses/expense-source';
 import {
   buildExpenseDeleteChanges,
   buildExpenseSaveChanges,
@@ -8,6 +9,7 @@ import {
 } from '../../models/files/attachments';
 import type {Expense} from '../../models/records';
 import {selectOwnerAttachments} from '../files/file-selectors';
+import {selectCorrectionChanges} from '../maintenance/service-selectors';
 import {commitChanges} from '../records/commit-changes';
 import type {AppThunk} from '../store-types';
 import {selectExpenseSource, selectReceiptOwner} from './link-selectors';
@@ -24,10 +26,18 @@ export function saveExpense(
       : [];
     const owner = selectReceiptOwner(state, expense);
     const storedReceipts = selectOwnerAttachments(state, owner.ownerId);
+    const reminderChanges =
+      source?.type === 'service'
+        ? selectCorrectionChanges(
+            state,
+            applySharedFieldsToService(source.record, expense),
+          )
+        : [];
     return dispatch(
       commitChanges([
         ...buildExpenseSaveChanges(expense, source, sourceReceipts),
         ...buildAttachmentChanges(owner, storedReceipts, receipts),
+        ...reminderChanges,
       ]),
     );
   };

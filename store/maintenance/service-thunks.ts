@@ -3,7 +3,6 @@ import {buildSourceSaveChanges} from '../../models/expenses/linked-expense';
 import {buildAttachmentChanges} from '../../models/files/attachments';
 import {
   buildCompletionChanges,
-  buildCorrectionChanges,
   buildReopenChanges,
 } from '../../models/maintenance/reminder-completion';
 import {isReminderOpen} from '../../models/maintenance/reminder-state';
@@ -15,7 +14,10 @@ import {selectOwnerAttachments} from '../files/file-selectors';
 import {commitChanges} from '../records/commit-changes';
 import {selectRecord} from '../records/record-selectors';
 import type {AppThunk} from '../store-types';
-import {selectServiceCompletions} from './service-selectors';
+import {
+  selectCorrectionChanges,
+  selectServiceCompletions,
+} from './service-selectors';
 
 /**
  * Saves a new service and completes its reminders. After a failed write the
@@ -54,11 +56,7 @@ export function updateService(
   links: ServiceLinks,
 ): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
-    const state = getState();
-    const storedService = selectRecord(state, 'service', service.id) ?? service;
-    const reminderChanges = selectServiceCompletions(state, service.id).flatMap(
-      completion => buildCorrectionChanges(completion, storedService, service),
-    );
+    const reminderChanges = selectCorrectionChanges(getState(), service);
     return dispatch(commitService(service, links, reminderChanges));
   };
 }
