@@ -24,8 +24,7 @@ import {
   useFormatters,
 } from '../common/app-hooks';
 import {Card} from '../common/Card';
-import {Columns} from '../common/Columns';
-import {BoatField} from '../common/form/BoatField';
+import {BoatColumns} from '../common/form/BoatColumns';
 import {ChipField} from '../common/form/ChoiceFields';
 import {DateField} from '../common/form/DateField';
 import {FormScreen} from '../common/form/FormScreen';
@@ -130,10 +129,9 @@ export function ExpenseEditScreen({
           label={t('expenses.fields.amount')}
           autoFocus={isNew}
         />
-        <Columns>
-          <BoatField control={control} name="boatId" />
+        <BoatColumns control={control} name="boatId">
           <DateField control={control} name="date" label={t('common.date')} />
-        </Columns>
+        </BoatColumns>
       </Card>
       {source && (
         <SourceLink

@@ -12,6 +12,7 @@ import {
 import {selectToday} from '../../store/device/device-slice';
 import {selectSummary} from '../../store/expenses/summary-selectors';
 import {
+  selectActiveBoats,
   selectBoats,
   selectSelectedBoatId,
 } from '../../store/records/boat-selection';
@@ -47,6 +48,7 @@ export function SummariesScreen({
     state =>
       selectSelectedBoatId(state) === null && selectBoats(state).length > 1,
   );
+  const hasActiveBoat = useAppSelector(selectActiveBoats).length > 0;
   const unit = getPeriodUnit(period);
   const hasCategories = summary.categories.length > 0;
   const hasOtherCurrencies = summary.otherCurrencies.length > 0;
@@ -94,11 +96,13 @@ export function SummariesScreen({
             icon={ChartColumn}
             title={t('summaries.emptyTitle')}
             message={t(`summaries.emptyMessage.${unit}`)}>
-            <Button
-              variant="tonal"
-              label={t('expenses.add')}
-              onPress={() => navigation.navigate('ExpenseEdit', {})}
-            />
+            {hasActiveBoat && (
+              <Button
+                variant="tonal"
+                label={t('expenses.add')}
+                onPress={() => navigation.navigate('ExpenseEdit', {})}
+              />
+            )}
           </EmptyState>
         )}
       </ScrollContent>

@@ -4,7 +4,6 @@ import {
   chooseOption,
   fillDateField,
   fillTextField,
-  openPickerField,
   pressButton,
 } from '../../__tests__/support/interactions';
 import {
@@ -102,7 +101,6 @@ it('fills the due hours once a boat with an engine is chosen', async () => {
   await openNewReminder({boat: [buildBoat(), buildOtherBoat()]});
   await fillTextField('Every (hours)', '150');
 
-  await openPickerField('Boat');
   await chooseOption('Sea Lark');
 
   expect(screen.getByLabelText('Due at (hours)')).toHaveDisplayValue('250');

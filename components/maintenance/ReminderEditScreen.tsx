@@ -30,8 +30,7 @@ import {
 } from '../common/app-hooks';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
-import {Columns} from '../common/Columns';
-import {BoatField} from '../common/form/BoatField';
+import {BoatColumns} from '../common/form/BoatColumns';
 import {FormScreen} from '../common/form/FormScreen';
 import {NumberField, TextField} from '../common/form/TextField';
 import {useRecordEditor} from '../common/form/use-record-editor';
@@ -144,16 +143,14 @@ export function ReminderEditScreen({
           autoFocus={isNew}
           nextField="repeatMonths"
         />
-        <Columns>
-          <BoatField
-            control={control}
-            name="boatId"
-            onValueChange={resetEngine}
-          />
+        <BoatColumns
+          control={control}
+          name="boatId"
+          onValueChange={resetEngine}>
           {engines.length > 0 && (
             <EngineField control={control} name="engineId" engines={engines} />
           )}
-        </Columns>
+        </BoatColumns>
       </Card>
       <ReminderDueFields />
       <Card>

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {parseDecimalInput} from '../../models/decimal-input';
 import type {ServiceFormOutput} from '../../models/maintenance/service-form';
 import {SERVICE_KINDS} from '../../models/maintenance/service-history';
 import {selectBoatEngines} from '../../store/engines/engine-selectors';
@@ -16,20 +15,19 @@ import {
   useAppSelector,
   useAppStore,
   useRecord,
-  useServices,
 } from '../common/app-hooks';
 import {Card} from '../common/Card';
 import {Columns} from '../common/Columns';
-import {BoatField} from '../common/form/BoatField';
-import {ChipField, SwitchField} from '../common/form/ChoiceFields';
+import {BoatColumns} from '../common/form/BoatColumns';
+import {ChipField} from '../common/form/ChoiceFields';
 import {DateField} from '../common/form/DateField';
 import {FormScreen} from '../common/form/FormScreen';
-import {MoneyField} from '../common/form/MoneyField';
 import {NotesField, TextField} from '../common/form/TextField';
 import {useRecordEditor} from '../common/form/use-record-editor';
 import {LabeledValue} from '../common/LabeledValue';
 import {showToast} from '../common/Toast';
 import {EngineHoursField} from '../engines/EngineHoursField';
+import {CostFields} from '../expenses/CostFields';
 import {ReceiptsField} from '../files/ReceiptsField';
 import type {ModalScreenProps} from '../routes';
 import {CompletionFields} from './CompletionFields';
@@ -41,7 +39,6 @@ export function ServiceEditScreen({
   route,
 }: ModalScreenProps<'ServiceEdit'>): ReactElement {
   const {t} = useTranslation();
-  const {locale} = useServices();
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const {
@@ -54,14 +51,13 @@ export function ServiceEditScreen({
   const deleteService = useServiceDeletion(service);
   const form = useServiceForm(service);
   const {control, setValue} = form;
-  const [boatId, engineId, date, costText] = useWatch({
+  const [boatId, engineId, date] = useWatch({
     control,
-    name: ['boatId', 'engineId', 'date', 'costCents'],
+    name: ['boatId', 'engineId', 'date'],
   });
   const boat = useRecord('boat', boatId);
   const engine = useRecord('engine', engineId);
   const engines = useAppSelector(state => selectBoatEngines(state, boatId));
-  const hasCost = (parseDecimalInput(costText, locale.formatTag) ?? 0) > 0;
   // A reminder that is being marked done decides the boat, and the engine if it has one.
   const isBoatFixed = isNew && service.reminderId !== null;
   const isEngineFixed = isBoatFixed && service.engineId !== null;
@@ -91,6 +87,9 @@ export function ServiceEditScreen({
     }
   }
 
+  const dateField = (
+    <DateField control={control} name="date" label={t('common.date')} />
+  );
   return (
     <FormScreen
       title={t(
@@ -115,18 +114,19 @@ export function ServiceEditScreen({
           autoFocus={service.title === ''}
           nextField={engine ? 'engineHours' : 'costCents'}
         />
-        <Columns>
-          {isBoatFixed ? (
+        {isBoatFixed ? (
+          <Columns>
             <LabeledValue label={t('common.boat')} value={boat?.name ?? null} />
-          ) : (
-            <BoatField
-              control={control}
-              name="boatId"
-              onValueChange={handleBoatChange}
-            />
-          )}
-          <DateField control={control} name="date" label={t('common.date')} />
-        </Columns>
+            {dateField}
+          </Columns>
+        ) : (
+          <BoatColumns
+            control={control}
+            name="boatId"
+            onValueChange={handleBoatChange}>
+            {dateField}
+          </BoatColumns>
+        )}
       </Card>
       <ChipField
         control={control}
@@ -137,7 +137,10 @@ export function ServiceEditScreen({
           label: t(`maintenance.kinds.${kind}`),
         }))}
       />
-      <Card>
+      <CostFields
+        source={{type: 'service', record: service}}
+        name="costCents"
+        label={t('maintenance.serviceForm.cost')}>
         {!isEngineFixed && engines.length > 0 && (
           <EngineField
             control={control}
@@ -157,22 +160,7 @@ export function ServiceEditScreen({
             nextField="costCents"
           />
         )}
-        <MoneyField
-          control={control}
-          name="costCents"
-          currencyField="currency"
-          label={t('maintenance.serviceForm.cost')}
-          placeholder={t('common.optional')}
-          nextField="notes"
-        />
-        {hasCost && (
-          <SwitchField
-            control={control}
-            name="addsExpense"
-            label={t('expenses.link.addsExpense')}
-          />
-        )}
-      </Card>
+      </CostFields>
       <Card>
         <NotesField control={control} name="notes" />
         <ReceiptsField control={control} name="receipts" />

@@ -125,15 +125,17 @@ describe('a new trip', () => {
       engine: [buildEngine(), PORT_ENGINE, STARBOARD_ENGINE],
     };
 
-    async function chooseBoat(name: string) {
-      await openPickerField('Boat');
-      await chooseOption(name);
-    }
+    it('requires a boat', async () => {
+      await openNewTrip(FLEET);
+      await pressButton('Save');
+
+      expect(screen.getByText('Choose a boat.')).toBeVisible();
+    });
 
     it('takes the departure from the chosen boat', async () => {
       await openNewTrip(FLEET);
-      await chooseBoat('Sea Lark');
-      await chooseBoat('Kittiwake');
+      await chooseOption('Sea Lark');
+      await chooseOption('Kittiwake');
 
       expect(screen.getByLabelText('From')).toHaveDisplayValue('Laboe');
     });
@@ -141,14 +143,14 @@ describe('a new trip', () => {
     it('keeps a typed departure when the boat changes', async () => {
       await openNewTrip(FLEET);
       await fillTextField('From', 'Strande');
-      await chooseBoat('Kittiwake');
+      await chooseOption('Kittiwake');
 
       expect(screen.getByLabelText('From')).toHaveDisplayValue('Strande');
     });
 
     it('stores a reading for each of twin engines', async () => {
       const services = await openNewTrip(FLEET);
-      await chooseBoat('Kittiwake');
+      await chooseOption('Kittiwake');
       await fillTextField('Engine hours · Port', '510.2');
       await fillTextField('Engine hours · Starboard', '498.7');
       await pressButton('Save');
@@ -161,9 +163,9 @@ describe('a new trip', () => {
 
     it('discards invalid hours that were typed for the previous boat', async () => {
       const services = await openNewTrip(FLEET);
-      await chooseBoat('Sea Lark');
+      await chooseOption('Sea Lark');
       await fillTextField(/^Engine hours/, '1,2,3');
-      await chooseBoat('Kittiwake');
+      await chooseOption('Kittiwake');
       await pressButton('Save');
 
       expect(listStoredRecords(services, 'trip')).toMatchObject([

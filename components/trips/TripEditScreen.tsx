@@ -5,15 +5,14 @@ import {getTripReadingDate} from '../../models/engines/engine-hours';
 import {commitChanges} from '../../store/records/commit-changes';
 import {useAppDispatch} from '../common/app-hooks';
 import {Card} from '../common/Card';
-import {Columns} from '../common/Columns';
-import {BoatField} from '../common/form/BoatField';
+import {BoatColumns} from '../common/form/BoatColumns';
 import {DateField} from '../common/form/DateField';
 import {FormScreen} from '../common/form/FormScreen';
 import {NotesField} from '../common/form/TextField';
 import {EngineHoursField} from '../engines/EngineHoursField';
+import {CostFields} from '../expenses/CostFields';
 import {useSourceDeletion} from '../expenses/use-source-deletion';
 import type {ModalScreenProps} from '../routes';
-import {FuelCostFields} from './FuelCostFields';
 import {FuelField} from './FuelField';
 import {PlaceField} from './PlaceField';
 import {PositionField} from './PositionField';
@@ -59,19 +58,14 @@ export function TripEditScreen({
           : {label: t('trips.form.delete'), onDelete: deleteTrip}
       }>
       <Card>
-        <Columns>
-          <BoatField
-            control={control}
-            name="boatId"
-            onValueChange={changeBoat}
-          />
+        <BoatColumns control={control} name="boatId" onValueChange={changeBoat}>
           <DateField
             control={control}
             name="startAt"
             label={t('trips.fields.startAt')}
             mode="datetime"
           />
-        </Columns>
+        </BoatColumns>
         <PlaceField
           name="fromName"
           label={t('trips.fields.fromName')}
@@ -119,7 +113,11 @@ export function TripEditScreen({
           />
         ))}
       </Card>
-      <FuelCostFields expenseId={trip.expenseId} />
+      <CostFields
+        source={{type: 'trip', record: trip}}
+        name="fuelCostCents"
+        label={t('trips.fields.fuelCost')}
+      />
       <Card>
         <NotesField control={control} name="notes" />
       </Card>

@@ -116,6 +116,7 @@ export function useTripForm(tripId: string | undefined): TripForm {
       form.setValue('fromName', details.departure, {
         shouldValidate: isSubmitted,
       });
+      form.setFocus(details.departure === '' ? 'fromName' : 'toName');
     }
     form.unregister('meterHours');
     form.setValue(

@@ -1,29 +1,44 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {parseDecimalInput} from '../../models/decimal-input';
+import type {ExpenseSource} from '../../models/expenses/expense-source';
+import type {ServiceFormValues} from '../../models/maintenance/service-form';
 import type {TripFormValues} from '../../models/trips/trip-form';
-import {useRecord, useServices} from '../common/app-hooks';
+import {selectExpenseLink} from '../../store/expenses/link-selectors';
+import {useAppSelector, useServices} from '../common/app-hooks';
 import {Banner} from '../common/Banner';
 import {Card} from '../common/Card';
 import {SwitchField} from '../common/form/ChoiceFields';
 import {MoneyField} from '../common/form/MoneyField';
 
-/** A trip's fuel cost, and whether it is also an expense. */
-export function FuelCostFields({
-  expenseId,
-}: {
-  expenseId: string | null;
-}): ReactElement {
+interface CostFieldsProps {
+  /** The service or trip as it was when its form opened. */
+  source: ExpenseSource;
+  name: 'costCents' | 'fuelCostCents';
+  label: string;
+  /** Fields above the cost, in the same card. */
+  children?: ReactNode;
+}
+
+/** The cost of a service or trip, and whether it is also an expense. */
+export function CostFields({
+  source,
+  name,
+  label,
+  children,
+}: CostFieldsProps): ReactElement {
   const {t} = useTranslation();
   const {locale} = useServices();
-  const {control} = useFormContext<TripFormValues>();
+  const {control} = useFormContext<ServiceFormValues | TripFormValues>();
   const [costText, addsExpense] = useWatch({
     control,
-    name: ['fuelCostCents', 'addsExpense'],
+    name: [name, 'addsExpense'],
   });
-  const hasExpense = useRecord('expense', expenseId) !== undefined;
+  const hasExpense = useAppSelector(
+    state => selectExpenseLink(state, source.record.expenseId) !== null,
+  );
   const hasCost =
     costText.trim() !== '' &&
     parseDecimalInput(costText, locale.formatTag) !== 0;
@@ -31,12 +46,14 @@ export function FuelCostFields({
   return (
     <>
       <Card>
+        {children}
         <MoneyField
           control={control}
-          name="fuelCostCents"
+          name={name}
           currencyField="currency"
-          label={t('trips.fields.fuelCost')}
+          label={label}
           placeholder={t('common.optional')}
+          nextField="notes"
         />
         {hasCost && (
           <SwitchField
