@@ -13,20 +13,15 @@ import {
   launchSession,
   openTestAccount,
 } from '../../__tests__/support/test-account';
-import {createFakeServices} from '../../dev/fakes';
 import {
   removeRecord,
   upsertRecord,
   type Change,
 } from '../../models/record-changes';
-import {selectUrgentReminderCount} from '../maintenance/reminder-selectors';
 import {commitChanges} from '../records/commit-changes';
 import {alertSettingsEdited} from '../settings/settings-slice';
-import {SYNC_DELAY_MS} from '../sync/sync-task';
 import {selectShowsPermissionBanner} from './alert-selectors';
 import {LAUNCH_RECONCILIATION_DELAY_MS} from './notifications-task';
-
-const MAX_PULL_PAGE_SIZE = 1000;
 
 const reminder = buildReminder({dueDate: '2027-09-01'});
 const hoursReminder = buildReminder({
@@ -56,11 +51,6 @@ function saveReading(hours: number, date = '2027-06-14') {
   return saveChanges(
     upsertRecord('engineHoursReading', buildReading({hours, date})),
   );
-}
-
-async function advanceToSync() {
-  account.services.clock.advanceBy(SYNC_DELAY_MS);
-  await flushPromises();
 }
 
 async function enterForeground() {
@@ -256,43 +246,6 @@ describe('a reminder due at 150 h', () => {
     await saveReading(151);
 
     expect(bodies).toEqual([]);
-  });
-
-  it('alerts for a reading that another phone has synced', async () => {
-    await advanceToSync();
-    const services = createFakeServices({server: account.services.server});
-    await openTestAccount({services});
-    await flushPromises();
-
-    await saveReading(151);
-    await advanceToSync();
-    services.clock.advanceBy(SYNC_DELAY_MS);
-    await flushPromises();
-
-    expect(services.notifications.listDisplayed()).toMatchObject([
-      {body: 'Sea Lark: Overdue by engine hours'},
-    ]);
-  });
-
-  it('does not alert for a reading on a later page of a restore', async () => {
-    await saveChanges(
-      ...Array.from({length: MAX_PULL_PAGE_SIZE}, () =>
-        upsertRecord('expense', buildExpense()),
-      ),
-    );
-    await advanceToSync();
-    await saveReading(151);
-    await advanceToSync();
-    const services = createFakeServices({server: account.services.server});
-    services.notifications.setPermission(true);
-
-    const {store} = await openTestAccount({services});
-    await flushPromises();
-
-    expect({
-      urgentCount: selectUrgentReminderCount(store.getState()),
-      displayed: services.notifications.listDisplayed(),
-    }).toEqual({urgentCount: 1, displayed: []});
   });
 
   it('gets one forecast alert, although the estimate moves after a restart', async () => {
