@@ -7,14 +7,21 @@ async function openExpenses(page: Page) {
 
 async function openServiceExpense(page: Page) {
   await openExpenses(page);
-  await page.getByRole('searchbox').fill('240.00 Sea Lark');
+  await page.getByRole('searchbox').fill('Impeller 240.00');
+  // The list reuses its rows, so a click during the update can open another expense.
+  await expect(page.getByText(/^1\s(expense|Ausgabe)/)).toBeVisible();
   await page
-    .getByRole('button', {name: /240[.,]00/})
-    .first()
+    .getByRole('button', {name: /^Impeller and coolant.*240[.,]00/})
     .click();
   await expect(page.getByRole('button', {name: /: EUR$/})).toBeVisible();
 }
 
+async function openNewExpense(page: Page) {
+  await page.getByRole('button', {name: /^(Add expense|Ausgabe \S+)$/}).click();
+  await expect(page.getByRole('button', {name: /: EUR$/})).toBeVisible();
+}
+
+testDisplayVariants('expense-new', {account: 'demo'}, openNewExpense);
 testDisplayVariants('expenses', {account: 'demo'}, openExpenses);
 testDisplayVariants('expense-edit', {account: 'demo'}, openServiceExpense);
 
@@ -26,6 +33,8 @@ test('expenses', async ({page}) => {
   await captureScreen(page, 'expenses-month-sheet');
   await page.getByRole('radio', {name: 'December 2027'}).click();
   await captureScreen(page, 'expenses-no-match');
+  await page.getByRole('button', {name: /^Category: /}).click();
+  await captureScreen(page, 'expenses-category-sheet');
 });
 
 test('expenses of a new account', async ({page}) => {

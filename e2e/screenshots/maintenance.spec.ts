@@ -145,6 +145,16 @@ test('a new service', async ({page}) => {
   await captureScreen(page, 'service-errors');
 });
 
+test('a slow save', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await markOilReminderDone(page);
+  await page.evaluate(() =>
+    window.hullkeepPreview.storage.setWriteDelay(600_000),
+  );
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'service-saving');
+});
+
 test('a failed save', async ({page}) => {
   await openPreview(page, {account: 'demo'});
   await markOilReminderDone(page);
@@ -165,6 +175,8 @@ test('an existing service', async ({page}) => {
     .first()
     .click();
   await captureScreen(page, 'service-edit');
+  await page.getByLabel('Cost').fill('');
+  await captureScreen(page, 'service-cost-cleared');
   await pressButton(page, 'Delete service');
   await captureScreen(page, 'service-delete');
   await pressButton(page, 'Delete both');

@@ -76,6 +76,17 @@ test('a new trip', async ({page}) => {
   await captureScreen(page, 'trip-new-errors');
 });
 
+test('a new trip under All boats', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await page.getByRole('button', {name: 'Log trip'}).click();
+  await page.getByRole('radio', {name: 'Sea Lark'}).last().click();
+  await expect(page.getByLabel('To', {exact: true})).toBeFocused();
+  await page
+    .getByRole('button', {name: 'Use current position for the start'})
+    .click();
+  await captureScreen(page, 'trip-new-all-boats');
+});
+
 test('a stored trip', async ({page}) => {
   await openPreview(page, {account: 'demo'});
   await openTrip(page);
