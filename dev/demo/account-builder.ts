@@ -1,9 +1,15 @@
+import {createBoat} from '../../models/boats/boat-form';
 import {
   addDays,
   getIsoDate,
   type IsoDate,
   type IsoDateTime,
 } from '../../models/dates';
+import {createDocument} from '../../models/documents/document-form';
+import {createEngine} from '../../models/engines/engine-form';
+import {createExpense} from '../../models/expenses/expense-form';
+import {createReminder} from '../../models/maintenance/reminder-form';
+import {createService} from '../../models/maintenance/service-form';
 import {upsertRecord, type RecordChange} from '../../models/record-changes';
 import {
   RECORD_TYPES,
@@ -18,6 +24,7 @@ import {
   type ServiceRecord,
   type Trip,
 } from '../../models/records';
+import {createTrip} from '../../models/trips/trip-form';
 import {generateIdFrom} from '../fakes/generate-id';
 import type {PhotoScene, SampleContent} from './files/sample-content';
 import {createRandom} from './random';
@@ -73,36 +80,18 @@ export class AccountBuilder {
       CREATION_DAY_OFFSET + this.records.boat.length,
     );
     return this.addRecord('boat', {
-      id: this.generateId(),
-      make: null,
-      model: null,
-      year: null,
-      hullId: null,
-      registrationNo: null,
-      lengthM: null,
-      homePort: null,
-      coverPhotoId: null,
-      archivedAt: null,
-      createdAt,
-      updatedAt: createdAt,
+      ...createBoat(this.generateId(), createdAt),
       ...fields,
     });
   }
 
   addEngine(fields: Fields<Engine, 'boatId' | 'hours'>): Engine {
+    const createdAt = this.getDateTime(
+      CREATION_DAY_OFFSET + this.records.engine.length,
+    );
     return this.addRecord('engine', {
-      id: this.generateId(),
-      position: null,
-      make: null,
-      model: null,
-      serialNo: null,
-      horsepower: null,
-      fuelType: 'diesel',
+      ...createEngine(this.generateId(), fields.boatId, createdAt),
       hoursDate: this.getDate(CREATION_DAY_OFFSET),
-      meterReplacements: [],
-      createdAt: this.getDateTime(
-        CREATION_DAY_OFFSET + this.records.engine.length,
-      ),
       ...fields,
     });
   }
@@ -119,18 +108,10 @@ export class AccountBuilder {
 
   addReminder(fields: Fields<Reminder, 'boatId' | 'title'>): Reminder {
     return this.addRecord('reminder', {
-      id: this.generateId(),
-      engineId: null,
-      dueDate: null,
-      dueHours: null,
-      repeatMonths: null,
-      repeatHours: null,
-      leadDays: 7,
-      completedDate: null,
-      completedByServiceId: null,
-      reopenCount: 0,
-      templateTaskId: null,
-      createdAt: this.getDateTime(CREATION_DAY_OFFSET),
+      ...createReminder(
+        {id: this.generateId(), boatId: fields.boatId, engineId: null},
+        this.getDateTime(CREATION_DAY_OFFSET),
+      ),
       ...fields,
     });
   }
@@ -140,15 +121,15 @@ export class AccountBuilder {
     fields: Fields<ServiceRecord, 'boatId' | 'date' | 'title'>,
   ): ServiceRecord {
     const service = this.addRecord('service', {
-      id: this.generateId(),
-      engineId: null,
-      reminderId: null,
+      ...createService({
+        id: this.generateId(),
+        boatId: fields.boatId,
+        date: fields.date,
+        engineId: null,
+        engineHours: null,
+        currency: CURRENCY,
+      }),
       kind: 'routine',
-      costCents: null,
-      currency: CURRENCY,
-      engineHours: null,
-      notes: null,
-      expenseId: null,
       ...fields,
     });
     if (service.costCents) {
@@ -167,19 +148,7 @@ export class AccountBuilder {
   /** A fuel cost also adds the linked expense. */
   addTrip(fields: Fields<Trip, 'boatId' | 'startAt' | 'fromName'>): void {
     const trip = this.addRecord('trip', {
-      id: this.generateId(),
-      endAt: null,
-      toName: null,
-      startLat: null,
-      startLng: null,
-      endLat: null,
-      endLng: null,
-      fuelUsed: null,
-      fuelCostCents: null,
-      currency: CURRENCY,
-      engineHours: [],
-      notes: null,
-      expenseId: null,
+      ...createTrip({id: this.generateId(), currency: CURRENCY, ...fields}),
       ...fields,
     });
     if (trip.fuelCostCents) {
@@ -198,11 +167,7 @@ export class AccountBuilder {
     fields: Fields<Expense, 'boatId' | 'date' | 'amountCents' | 'category'>,
   ): Expense {
     return this.addRecord('expense', {
-      id: this.generateId(),
-      currency: CURRENCY,
-      notes: null,
-      sourceType: 'manual',
-      sourceId: null,
+      ...createExpense({id: this.generateId(), currency: CURRENCY, ...fields}),
       ...fields,
     });
   }
@@ -220,11 +185,8 @@ export class AccountBuilder {
     } as const;
     const fileName = firstPage.kind === 'pdf' ? `${fields.title}.pdf` : null;
     this.addRecord('document', {
-      id,
-      issueDate: null,
-      expiryDate: null,
+      ...createDocument(id, fields.boatId),
       attachmentId: this.addAttachment({...owner, fileName}, firstPage).id,
-      previousDocumentId: null,
       ...fields,
     });
     otherPages.forEach((page, index) =>
