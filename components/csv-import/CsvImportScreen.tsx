@@ -1,6 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useState, useTransition, type ReactElement} from 'react';
-import {suggestRecordType} from '../../models/csv-import/column-mapping';
+import {suggestRecordType} from '../../models/csv-import/suggest-record-type';
 import type {ImportOutcome} from '../../store/csv-import/import-thunks';
 import type {CsvFile} from '../../store/csv-import/pick-csv-file';
 import {selectDefaultBoatId} from '../../store/records/boat-selection';

@@ -167,6 +167,16 @@ describe('the preview', () => {
     expect(screen.getByText('Sea Lark · Total €12.50')).toBeVisible();
   });
 
+  it('says that a boat without an engine gets one', async () => {
+    await openPreview(SERVICES_CSV);
+
+    expect(
+      screen.getByRole('button', {
+        name: 'Engine hours of Sea Lark belong to: A new engine',
+      }),
+    ).toBeVisible();
+  });
+
   it('asks which of two engines the hours belong to', async () => {
     const starboard = buildEngine({id: generateId(), position: 'Starboard'});
     const services = await openPreview('Task,Due hours\nImpeller,600', {

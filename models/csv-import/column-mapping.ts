@@ -1,26 +1,13 @@
-import {
-  CSV_FIELDS,
-  CSV_RECORD_TYPES,
-  type CsvField,
-  type CsvRecordType,
-} from '../csv/columns';
+import {CSV_FIELDS, type CsvField, type CsvRecordType} from '../csv/columns';
 import type {HeaderName} from '../csv/header-aliases';
-import {listTokenCurrencies} from './cells/currency-tokens';
-import {isDateText} from './cells/date-cell';
-import {parseTimeCell} from './cells/time-cell';
-import {
-  acceptsQualifier,
-  listHeaderMatches,
-  type HeaderMatch,
-} from './header-matching';
-import {listColumnCells, type CsvTable} from './read-table';
-import {getMatchKey, hasCurrencySymbol} from './tokens';
+import {listCandidates, type Candidate} from './column-candidates';
+import {holdsAmounts, holdsCurrencies, holdsDates} from './column-contents';
+import {fitsField} from './column-fit';
+import {listMatchingColumns} from './header-matching';
+import {listSampleCells, type CsvTable} from './read-table';
 
 /** The field of each column, or null for a column that is not imported. */
 export type ColumnMapping = readonly (CsvField | null)[];
-
-const SAMPLE_CELL_COUNT = 20;
-const BERTH_NUMBER = /^\d{1,3}[a-z]?$/i;
 
 /** Each inner list needs a column for at least one of its fields. */
 const REQUIRED_FIELDS: Record<CsvRecordType, CsvField[][]> = {
@@ -32,13 +19,13 @@ const REQUIRED_FIELDS: Record<CsvRecordType, CsvField[][]> = {
 
 /** The headers that a field takes when no column has its own, best first. */
 const FALLBACK_HEADERS: Partial<Record<CsvField, HeaderName[]>> = {
-  title: ['notes'],
-  notes: ['title'],
+  title: ['description', 'kind', 'notes'],
+  notes: ['title', 'description'],
   kind: ['category'],
   category: ['kind'],
-  amount: ['cost', 'total', 'price', 'fuelCost'],
-  cost: ['amount', 'total', 'price'],
-  fuelCost: ['cost', 'total', 'fuelUsed'],
+  amount: ['cost', 'payment', 'total', 'price', 'fuelCost'],
+  cost: ['amount', 'payment', 'total', 'price'],
+  fuelCost: ['cost', 'payment', 'total', 'fuelUsed'],
   engineHours: ['hours'],
   startDate: ['date', 'departure', 'startTime'],
   startTime: ['departure'],
@@ -47,12 +34,10 @@ const FALLBACK_HEADERS: Partial<Record<CsvField, HeaderName[]>> = {
   endTime: ['arrival'],
   toName: ['arrival'],
   dueDate: ['date'],
-  dueHours: ['engineHours', 'hours'],
+  dueHours: ['dueDate', 'engineHours', 'hours'],
+  repeatMonths: ['interval'],
+  repeatHours: ['interval'],
 };
-
-interface Candidate extends HeaderMatch {
-  columnIndex: number;
-}
 
 /** Whether several columns can hold `field`. */
 export function isRepeatableField(
@@ -71,34 +56,21 @@ export function suggestMapping(
   table: CsvTable,
   recordType: CsvRecordType,
 ): ColumnMapping {
-  const samples = table.headers.map((_, index) =>
-    listColumnCells(table, index, SAMPLE_CELL_COUNT),
-  );
-  const candidates = table.headers
-    .flatMap((header, columnIndex) =>
-      listHeaderMatches(header).map(match => ({...match, columnIndex})),
-    )
-    .sort((first, second) => first.rank - second.rank);
-  let mapping: (CsvField | null)[] = table.headers.map(() => null);
+  const candidates = listCandidates(table, recordType);
+  let mapping: ColumnMapping = table.headers.map(() => null);
 
   for (const field of CSV_FIELDS[recordType]) {
     const fittingCandidates = candidates.filter(
       candidate =>
         mapping[candidate.columnIndex] === null &&
-        acceptsQualifier(field, candidate.qualifier) &&
-        fitsField(
-          candidate,
-          samples[candidate.columnIndex] ?? [],
-          field,
-          recordType,
-        ),
+        fitsField(candidate, field, recordType, table),
     );
     for (const {columnIndex} of chooseCandidates(
       fittingCandidates,
       field,
       recordType,
     )) {
-      mapping[columnIndex] = field;
+      mapping = assignColumn(mapping, columnIndex, field, recordType);
     }
   }
 
@@ -107,15 +79,41 @@ export function suggestMapping(
     mapping = mapping.map(field => (field === 'engine' ? null : field));
   }
 
+  if (
+    (recordType === 'service' || recordType === 'expense') &&
+    !mapping.includes('date')
+  ) {
+    mapping = assignColumn(
+      mapping,
+      findOnlyDateColumn(table),
+      'date',
+      recordType,
+    );
+  }
+
   // Under any header, a column of currencies must not leave its amounts in the default one.
   if (recordType !== 'reminder' && !mapping.includes('currency')) {
-    const index = samples.findIndex(
-      (cells, columnIndex) =>
-        mapping[columnIndex] === null && holdsCurrencies(cells),
+    const index = mapping.findIndex(
+      (field, columnIndex) =>
+        field === null && holdsCurrencies(listSampleCells(table, columnIndex)),
     );
     return assignColumn(mapping, index, 'currency', recordType);
   }
   return mapping;
+}
+
+/** Returns -1 unless exactly one column holds dates other than due dates. Plain digits may be invoice numbers. */
+function findOnlyDateColumn(table: CsvTable): number {
+  const dueIndexes = listMatchingColumns(table.headers, 'dueDate', 'dueDate');
+  const [dateIndex = -1, ...otherIndexes] = [...table.headers.keys()].filter(
+    index => {
+      const cells = listSampleCells(table, index);
+      return (
+        !dueIndexes.includes(index) && holdsDates(cells) && !holdsAmounts(cells)
+      );
+    },
+  );
+  return otherIndexes.length === 0 ? dateIndex : -1;
 }
 
 function chooseCandidates(
@@ -133,49 +131,6 @@ function chooseCandidates(
   return isRepeatableField(field, recordType)
     ? bestGroup
     : bestGroup.slice(0, 1);
-}
-
-/** Settles headers with several meanings: "Departure" can head dates, times or places. */
-function fitsField(
-  {headerName, qualifier}: HeaderMatch,
-  sampleCells: readonly string[],
-  field: CsvField,
-  recordType: CsvRecordType,
-): boolean {
-  if (recordType !== 'trip' || headerName === field || headerName === 'date') {
-    return true;
-  }
-  // In a logbook, plain "Hours" is a duration and plain "Fuel" is no cost.
-  if (headerName === 'hours' || headerName === 'fuelUsed') {
-    return qualifier.length > 0;
-  }
-  if (field === 'startDate' || field === 'endDate') {
-    return holdsMostly(sampleCells, isDateText);
-  }
-  if (field === 'startTime' || field === 'endTime') {
-    return holdsMostly(
-      sampleCells,
-      cell => !BERTH_NUMBER.test(cell) && parseTimeCell(cell) !== null,
-    );
-  }
-  return true;
-}
-
-function holdsMostly(
-  cells: readonly string[],
-  isMatch: (cell: string) => boolean,
-): boolean {
-  return cells.filter(isMatch).length > cells.length / 2;
-}
-
-/** Codes must be upper-case here, because "Bob" and "Ron" are more likely crew. */
-function holdsCurrencies(cells: readonly string[]): boolean {
-  return holdsMostly(
-    cells,
-    cell =>
-      (/^[A-Z]{3}$/.test(cell) || hasCurrencySymbol(cell)) &&
-      listTokenCurrencies(getMatchKey(cell)).length > 0,
-  );
 }
 
 /** Maps one column, and takes `field` from its previous column unless it is repeatable. */
@@ -210,36 +165,4 @@ export function findMissingField(
   return REQUIRED_FIELDS[recordType].find(
     fields => !fields.some(field => mapping.includes(field)),
   )?.[0];
-}
-
-/** Returns the record type whose fields match the most headers, or null when none has its required columns. */
-export function suggestRecordType(table: CsvTable): CsvRecordType | null {
-  const scores = CSV_RECORD_TYPES.map(recordType =>
-    scoreRecordType(table, recordType),
-  );
-  const bestScore = Math.max(...scores);
-  return bestScore > 0
-    ? (CSV_RECORD_TYPES[scores.indexOf(bestScore)] ?? null)
-    : null;
-}
-
-/** A column counts twice when it has its field's own header. */
-function scoreRecordType(table: CsvTable, recordType: CsvRecordType): number {
-  const mapping = suggestMapping(table, recordType);
-  // A trip requires only a date, which every sheet has.
-  const lacksTripColumns =
-    recordType === 'trip' &&
-    !mapping.some(
-      field =>
-        field === 'fromName' || field === 'toName' || field === 'fuelUsed',
-    );
-  if (lacksTripColumns || findMissingField(mapping, recordType)) {
-    return 0;
-  }
-  const ownHeaders = table.headers.filter((header, index) =>
-    listHeaderMatches(header).some(
-      match => match.headerName === mapping[index],
-    ),
-  );
-  return mapping.filter(Boolean).length + ownHeaders.length;
 }

@@ -34,3 +34,8 @@ export const UNITS_BY_FIELD: Partial<Record<CsvField, UnitFactors>> = {
 export function isNumberField(field: CsvField): boolean {
   return AMOUNT_FIELDS.includes(field) || field in UNITS_BY_FIELD;
 }
+
+/** `unit` is spelled as joined tokens. */
+export function isFieldUnit(field: CsvField, unit: string): boolean {
+  return UNITS_BY_FIELD[field]?.has(unit) ?? false;
+}

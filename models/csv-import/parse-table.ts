@@ -13,7 +13,7 @@ import type {CsvImportOptions} from './import-options';
 import {countFilledCells, listFilledColumns, type CsvTable} from './read-table';
 import {DRAFT_READERS} from './rows/read-drafts';
 import type {RowContext} from './rows/row-context';
-import {findShapeError, isUndatedTotalRow} from './rows/row-shape';
+import {createShapeChecker, isUndatedTotalRow} from './rows/row-shape';
 import {createTableContext, type Ambiguities} from './rows/table-context';
 import type {CsvRow} from './split-rows';
 
@@ -41,13 +41,14 @@ export function parseCsvTable<Type extends CsvRecordType>(
   options: CsvImportOptions<Type>,
 ): ParsedTable<Type> {
   const tableContext = createTableContext(table, mapping, options);
+  const findShapeError = createShapeChecker(table, mapping);
   const readDraft = DRAFT_READERS[options.recordType];
   const rows: ParsedRow<Type>[] = [];
   const skippedLines = listRecordsAboveHeader(table, mapping);
 
   for (const row of table.rows) {
     const {lineNumber, cells} = row;
-    const errorCode = findShapeError(row, table, mapping);
+    const errorCode = findShapeError(row);
     if (errorCode) {
       skippedLines.push({lineNumber, errorCode});
       continue;

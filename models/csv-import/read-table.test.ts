@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {parseCsv, parseCsvRow} from '../../__tests__/support/csv-files';
+import {readCsvTable} from './read-table';
 
 describe('layout', () => {
   it.each([
@@ -57,10 +58,34 @@ describe('skipped lines', () => {
     ['totalRow', '2026-12-31,Total,1262.50,'],
     ['extraCells', '2026-06-01,Fuel,12,Rope, 20 m'],
     ['extraCells', '2026-06-01,Fuel,12,50,'],
+    ['extraCells', '2026-06-01,Fuel,12,50'],
+    ['extraCells', '2026-06-01,Fuel,12,50 €'],
+    ['extraCells', '2026-06-01,Fuel,€1,250.00'],
     ['unclosedQuote', '2026-06-01,Fuel,12,"Rope'],
     ['missingValue', ',Fuel,12,'],
   ])('reports %s for %s', (expected, line) => {
     expect(parseCsvRow('expense', `${HEADER}\n${line}`)).toBe(expected);
+  });
+
+  it('reports a split cost that shifts the hours into the notes', () => {
+    expect(
+      parseCsvRow(
+        'service',
+        'Date,Title,Cost,Hours,Notes\n2026-06-01,Oil,12,50,412',
+      ),
+    ).toBe('extraCells');
+  });
+
+  it('imports a whole amount before a note that starts with a number', () => {
+    expect(
+      parseCsvRow('expense', `${HEADER}\n2026-06-01,Fuel,80,50 L`),
+    ).toMatchObject({amountCents: 8000, notes: '50 L'});
+  });
+
+  it('reports a dated total in a description column', () => {
+    expect(
+      parseCsvRow('expense', 'Date,Description,Amount\n2026-12-31,Total,42.50'),
+    ).toBe('totalRow');
   });
 
   it('imports fuel bought at a Total station', () => {
@@ -159,4 +184,10 @@ describe('refused files', () => {
       20_000,
     );
   });
+});
+
+it('finds a row of unknown headers below a padded title', () => {
+  const text = 'Boat:,Sea Lark,\nServiced,Fixed,Bill\n2026-06-01,Pump,12';
+
+  expect(readCsvTable(text).headerLineNumber).toBe(2);
 });

@@ -14,6 +14,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** The header is searched for in this many rows and characters. */
 const SAMPLE_ROW_COUNT = 30;
 const SAMPLE_LENGTH = 50_000;
+const SAMPLE_CELL_COUNT = 20;
 
 // A ZIP archive (xlsx, ods, Numbers) or a compound file (xls), decoded as UTF-8.
 const WORKBOOK_SIGNATURES = [
@@ -119,9 +120,8 @@ function scoreTableStart(
   remainingRows: readonly CsvRow[],
 ): number {
   const {cells} = row;
-  const knownHeaderCount = cells.some(isDateText)
-    ? 0
-    : cells.filter(isKnownHeader).length;
+  const isRecord = cells.some(isDateText);
+  const knownHeaderCount = isRecord ? 0 : cells.filter(isKnownHeader).length;
   if (knownHeaderCount >= 2) {
     // The fraction ranks "Date, Title" above a title such as "Boat, Sea Lark, Engine, Yanmar".
     return (
@@ -133,8 +133,11 @@ function scoreTableStart(
   if (countFilledCells(row) < 2) {
     return 0;
   }
+  // A spreadsheet pads a title to the table's width, but it has fewer filled cells than a header.
   return remainingRows.filter(
-    otherRow => otherRow.cells.length === cells.length,
+    otherRow =>
+      otherRow.cells.length === cells.length &&
+      (isRecord || countFilledCells(otherRow) <= countFilledCells(row)),
   ).length;
 }
 
@@ -159,6 +162,14 @@ export function listColumnCells(
     }
   }
   return columnCells;
+}
+
+/** Lists enough cells of a column to tell what it holds. */
+export function listSampleCells(
+  table: CsvTable,
+  columnIndex: number,
+): string[] {
+  return listColumnCells(table, columnIndex, SAMPLE_CELL_COUNT);
 }
 
 /** Lists the indexes of the columns that hold any data. */

@@ -1,9 +1,20 @@
 import type {Aliases} from './aliases';
 import type {CsvField} from './columns';
 
-/** A field, or a vaguer header that several fields can have. */
+/** A field, a vaguer header that several fields can have, or one that explains the other columns. */
 export type HeaderName =
-  CsvField | 'departure' | 'arrival' | 'total' | 'price' | 'hours';
+  | CsvField
+  | 'description'
+  | 'departure'
+  | 'arrival'
+  | 'total'
+  | 'price'
+  | 'payment'
+  | 'hours'
+  | 'interval'
+  | 'quantity'
+  | 'costComponent'
+  | 'lastDone';
 
 /** The English aliases include LubeLogger's Description, Odometer and FuelConsumed. */
 export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
@@ -16,23 +27,31 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     nl: 'Boot|Bootnaam|Schip|Vaartuig',
   },
   date: {
-    en: 'Date|Service date|Date of service|Expense date|Transaction date|Date paid|Invoice date|Date done|When|Day',
-    de: 'Datum|Belegdatum|Buchungstag|Rechnungsdatum|Tag',
+    en: 'Date|When|Day',
+    de: 'Datum|Belegdatum|Buchungstag|Rechnungsdatum|Tag|Kaufdatum|Wann',
     es: 'Fecha|Día',
     fr: 'Date|Jour',
     it: 'Data|Giorno',
     nl: 'Datum|Dag',
   },
   title: {
-    en: 'Title|Task|Job|Work|Work done|Work performed|Service|Reminder|Description|Item|What|Maintenance',
-    de: 'Titel|Aufgabe|Arbeit|Arbeiten|Tätigkeit|Erinnerung|Bezeichnung|Beschreibung|Leistung|Wartung|Was',
-    es: 'Título|Tarea|Trabajo|Servicio|Recordatorio|Concepto|Descripción|Mantenimiento',
-    fr: 'Titre|Tâche|Travaux|Intervention|Rappel|Intitulé|Libellé|Désignation|Entretien',
-    it: 'Titolo|Attività|Lavoro|Intervento|Promemoria|Descrizione|Manutenzione',
-    nl: 'Titel|Taak|Werk|Werkzaamheden|Herinnering|Omschrijving|Beschrijving|Onderhoud',
+    en: 'Title|Task|Job|Work|Service|Reminder|To do|Maintenance|Action|Action taken',
+    de: 'Titel|Aufgabe|Arbeit|Arbeiten|Tätigkeit|Maßnahme|Erinnerung|Leistung|Wartung|Wartungsarbeit|Wartungsarbeiten|Was wurde gemacht',
+    es: 'Título|Tarea|Trabajo|Trabajos|Servicio|Recordatorio|Mantenimiento',
+    fr: 'Titre|Tâche|Travaux|Intervention|Rappel|Entretien',
+    it: 'Titolo|Attività|Lavoro|Lavori|Intervento|Interventi|Promemoria|Manutenzione',
+    nl: 'Titel|Taak|Klus|Werk|Werkzaamheden|Herinnering|Onderhoud',
+  },
+  description: {
+    en: 'Description|Item|What|Expense|Item/Service',
+    de: 'Bezeichnung|Beschreibung|Artikel|Was|Wofür|Ausgabe|Posten',
+    es: 'Concepto|Descripción|Gasto|Detalle|Elemento',
+    fr: 'Intitulé|Libellé|Désignation|Objet|Opération|Dépense',
+    it: 'Descrizione|Causale|Spesa|Cosa',
+    nl: 'Omschrijving|Beschrijving|Wat|Uitgave|Onderdeel',
   },
   kind: {
-    en: 'Kind|Type|Service type',
+    en: 'Kind|Type',
     de: 'Art|Typ',
     es: 'Tipo|Clase',
     fr: 'Type|Nature',
@@ -40,36 +59,36 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     nl: 'Soort',
   },
   category: {
-    en: 'Category|Expense type|Expense category',
+    en: 'Category|Expense type|Type of expense',
     de: 'Kategorie|Kostenart|Rubrik',
-    es: 'Categoría|Rubro',
-    fr: 'Catégorie|Poste',
-    it: 'Categoria|Voce',
-    nl: 'Categorie|Kostensoort|Rubriek',
+    es: 'Categoría|Rubro|Tipo de gasto',
+    fr: 'Catégorie|Poste|Type de dépense',
+    it: 'Categoria|Voce|Tipo di spesa',
+    nl: 'Categorie|Kostensoort|Rubriek|Soort kosten',
   },
   amount: {
-    en: 'Amount|Amount paid|Spent|Debit',
-    de: 'Betrag|Ausgaben',
+    en: 'Amount|Spent|Debit|Money out',
+    de: 'Betrag|Ausgaben|Rechnungsbetrag',
     es: 'Importe|Monto',
-    fr: 'Montant|Montant TTC',
-    it: 'Importo',
-    nl: 'Bedrag',
+    fr: 'Montant',
+    it: 'Importo|Uscite',
+    nl: 'Bedrag|Uitgaven',
   },
   cost: {
-    en: 'Cost|Costs',
+    en: 'Cost|Costs|Service cost',
     de: 'Kosten',
     es: 'Coste|Costo',
     fr: 'Coût',
-    it: 'Costo|Spesa',
+    it: 'Costo',
     nl: 'Kosten',
   },
   total: {
-    en: 'Total cost|Total amount|Total price|Total|Sum',
-    de: 'Gesamtkosten|Gesamtbetrag|Gesamtpreis|Summe|Gesamt',
-    es: 'Coste total|Importe total',
-    fr: 'Coût total|Montant total|Somme',
-    it: 'Costo totale|Totale',
-    nl: 'Totaalbedrag|Totaal',
+    en: 'Total cost|Total amount|Total price|Total|Sum|Invoice total|Gross',
+    de: 'Gesamtkosten|Gesamtbetrag|Gesamtpreis|Summe|Gesamt|Brutto',
+    es: 'Coste total|Importe total|Precio total',
+    fr: 'Coût total|Montant total|Somme|Prix total',
+    it: 'Costo totale|Totale|Importo totale|Prezzo totale',
+    nl: 'Totaalbedrag|Totaal|Totale kosten|Totaalprijs',
   },
   price: {
     en: 'Price|€|£|$|Euro|EUR|GBP|USD|CHF',
@@ -78,6 +97,30 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     fr: 'Prix',
     it: 'Prezzo',
     nl: 'Prijs',
+  },
+  payment: {
+    en: 'Paid|Expense',
+    de: 'Bezahlt|Ausgabe',
+    es: 'Pagado|Gasto',
+    fr: 'Payé|Dépense',
+    it: 'Pagato|Spesa',
+    nl: 'Betaald|Uitgave',
+  },
+  quantity: {
+    en: 'Quantity|Qty',
+    de: 'Menge|Anzahl|Stück',
+    es: 'Cantidad|Unidades|Uds',
+    fr: 'Quantité|Qté',
+    it: 'Quantità|Qtà',
+    nl: 'Aantal',
+  },
+  costComponent: {
+    en: 'VAT|Tax|Labour|Labor|Shipping',
+    de: 'MwSt|USt|Arbeitslohn|Versand',
+    es: 'IVA|Mano de obra',
+    fr: 'TVA|Main d’œuvre',
+    it: 'IVA|Manodopera',
+    nl: 'Btw|Arbeidsloon',
   },
   currency: {
     en: 'Currency|Currency code|Curr|Ccy',
@@ -96,12 +139,12 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     nl: 'Motor',
   },
   engineHours: {
-    en: 'Engine hours|Engine hrs|Eng hours|Eng hrs|Motor hours|Hour meter|Meter reading|Odometer',
-    de: 'Betriebsstunden|Motorstunden|Zählerstand',
+    en: 'Engine hours|Engine hrs|Eng hours|Eng hrs|Motor hours|Hour meter|Meter reading|Odometer|Hours at service|Engine hour reading|Hour meter reading',
+    de: 'Betriebsstunden|Motorstunden|Zählerstand|Motorstd|Betriebsstd|Motorbetriebsstunden|Stundenzähler',
     es: 'Horas de motor|Horas del motor|Horas motor|Horómetro',
-    fr: 'Heures moteur|Heures de moteur|Heures du moteur|Horamètre|Compteur',
+    fr: 'Heures moteur|Heures de moteur|Heures du moteur|Horamètre|Compteur|Nombre d’heures moteur|Nb d’heures moteur|H moteur',
     it: 'Ore motore|Ore del motore|Ore di moto|Contaore',
-    nl: 'Draaiuren|Motoruren|Urenstand',
+    nl: 'Draaiuren|Motoruren|Urenstand|Draaiuren motor',
   },
   hours: {
     en: 'Hours|Hrs',
@@ -117,7 +160,7 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     es: 'Notas|Nota|Observaciones|Comentarios|Comentario',
     fr: 'Notes|Remarques|Remarque|Commentaires|Commentaire|Observations',
     it: 'Note|Commenti|Commento|Osservazioni',
-    nl: 'Notities|Notitie|Opmerkingen|Opmerking|Toelichting',
+    nl: 'Notities|Notitie|Opmerkingen|Opmerking|Toelichting|Bijzonderheden',
   },
   startDate: {
     en: 'Start date|Start at|Departure date|Trip date|Date out',
@@ -128,12 +171,12 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     nl: 'Vertrekdatum|Begindatum',
   },
   startTime: {
-    en: 'Start time|Departure time|Time out|Time',
+    en: 'Start time|Departure time|Time out|Time|Time departed|ETD',
     de: 'Startzeit|Abfahrtszeit|Uhrzeit|Zeit',
     es: 'Hora de salida|Hora de inicio|Hora',
     fr: 'Heure de départ|Heure de début|Heure',
     it: 'Ora di partenza|Ora partenza|Ora',
-    nl: 'Vertrektijd|Starttijd|Begintijd|Tijd',
+    nl: 'Vertrektijd|Starttijd|Begintijd|Tijd|Tijd van vertrek',
   },
   endDate: {
     en: 'End date|End at|Arrival date|Date in',
@@ -144,51 +187,51 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     nl: 'Aankomstdatum|Einddatum',
   },
   endTime: {
-    en: 'End time|Arrival time|Time in',
+    en: 'End time|Arrival time|Time in|Time arrived|ETA',
     de: 'Endzeit|Ankunftszeit',
     es: 'Hora de llegada|Hora de fin',
     fr: 'Heure d’arrivée|Heure de fin',
     it: 'Ora di arrivo|Ora arrivo',
-    nl: 'Aankomsttijd|Eindtijd',
+    nl: 'Aankomsttijd|Eindtijd|Tijd van aankomst',
   },
   departure: {
-    en: 'From|Departure|Departed|Depart|Start',
-    de: 'Von|Abfahrt|Beginn|Ab',
+    en: 'From|Departure|Departed|Depart|Start|Departed from|Departed at',
+    de: 'Von|Abfahrt|Beginn|Ab|Ablegen|Abgelegt',
     es: 'Desde|Salida|Inicio',
     fr: 'De|Départ|Début',
     it: 'Da|Partenza|Inizio',
     nl: 'Van|Vertrek|Begin',
   },
   arrival: {
-    en: 'To|Arrival|Arrived|Arrive|End|Finish',
-    de: 'Bis|Ankunft|Ende|An',
+    en: 'To|Arrival|Arrived|Arrive|End|Finish|Arrived at',
+    de: 'Bis|Ankunft|Ende|An|Anlegen|Angelegt',
     es: 'Hasta|Llegada|Fin',
     fr: 'À|Arrivée|Fin',
     it: 'A|Arrivo|Fine',
     nl: 'Tot|Aankomst|Einde|Eind',
   },
   fromName: {
-    en: 'From|From name|From port|Departure port|Origin',
+    en: 'From|From name|From port|Departure port|Origin|Port of departure|Start location|Start port',
     de: 'Von|Starthafen|Abfahrtsort|Abfahrtshafen',
     es: 'Origen|Puerto de salida',
     fr: 'Lieu de départ|Port de départ',
     it: 'Luogo di partenza|Porto di partenza|Origine',
-    nl: 'Van|Vertrekhaven|Vertrekplaats',
+    nl: 'Van|Vertrekhaven|Vertrekplaats|Haven van vertrek',
   },
   toName: {
-    en: 'To|To name|To port|Arrival port|Destination',
-    de: 'Nach|Ziel|Zielhafen|Zielort|Ankunftsort',
+    en: 'To|To name|To port|Arrival port|Destination|Port of arrival|End location|End port',
+    de: 'Nach|Ziel|Zielhafen|Zielort|Ankunftsort|Ankunftshafen',
     es: 'Destino|Puerto de llegada',
     fr: 'Destination|Vers|Lieu d’arrivée|Port d’arrivée',
-    it: 'Destinazione|Porto di arrivo',
-    nl: 'Naar|Bestemming|Aankomsthaven',
+    it: 'Destinazione|Porto di arrivo|Luogo di arrivo',
+    nl: 'Naar|Bestemming|Aankomsthaven|Aankomstplaats|Haven van aankomst',
   },
   fuelUsed: {
-    en: 'Fuel|Fuel used|Fuel consumed|Diesel|Petrol|Gas|Litres|Liters|Gallons',
-    de: 'Kraftstoff|Kraftstoffverbrauch|Verbrauch|Treibstoff|Sprit|Benzin|Liter',
-    es: 'Combustible|Combustible usado|Consumo|Gasoil|Gasolina|Litros',
+    en: 'Fuel|Fuel used|Fuel consumed|Diesel|Petrol|Gas|Litres|Liters|Gallons|Fuel added|Fuel taken|Fuel bought|Fuel purchased',
+    de: 'Kraftstoff|Kraftstoffverbrauch|Verbrauch|Treibstoff|Sprit|Benzin|Liter|Getankt',
+    es: 'Combustible|Combustible usado|Consumo|Gasoil|Gasolina|Litros|Gasóleo|Repostaje|Litros repostados',
     fr: 'Carburant|Carburant consommé|Consommation|Gazole|Essence',
-    it: 'Carburante|Carburante usato|Gasolio|Benzina|Litri',
+    it: 'Carburante|Carburante usato|Gasolio|Benzina|Litri|Rifornimento',
     nl: 'Brandstof|Brandstofverbruik|Verbruik|Benzine',
   },
   fuelUnit: {
@@ -200,8 +243,8 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     nl: 'Eenheid',
   },
   fuelCost: {
-    en: 'Fuel cost|Fuel costs',
-    de: 'Kraftstoffkosten|Spritkosten',
+    en: 'Fuel cost|Fuel costs|Cost of fuel|Diesel cost',
+    de: 'Kraftstoffkosten|Spritkosten|Tankkosten|Treibstoffkosten|Dieselkosten',
     es: 'Coste del combustible',
     fr: 'Coût du carburant',
     it: 'Costo carburante',
@@ -240,15 +283,15 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     nl: 'Lengtegraad aankomst',
   },
   dueDate: {
-    en: 'Due date|Date due|Due|Due on|Next due|Next due date|Deadline',
-    de: 'Fällig am|Fällig|Fälligkeit|Fälligkeitsdatum|Termin',
-    es: 'Fecha de vencimiento|Vencimiento|Fecha límite|Vence',
-    fr: 'Date d’échéance|Échéance',
-    it: 'Data di scadenza|Scadenza',
-    nl: 'Vervaldatum|Uiterste datum',
+    en: 'Due date|Date due|Due|Due on|Next due|Next due date|Deadline|Due by|Next service|Next service date|Next date|Expiry date|Expiry|Expires',
+    de: 'Fällig am|Fällig|Fälligkeit|Fälligkeitsdatum|Termin|Nächste Wartung|Nächster Termin|Ablaufdatum|Gültig bis',
+    es: 'Fecha de vencimiento|Vencimiento|Fecha límite|Vence|Próxima fecha|Próxima revisión|Próximo mantenimiento|Fecha de caducidad|Caducidad',
+    fr: 'Date d’échéance|Échéance|Prochaine échéance|Prochain entretien|Date de péremption|Date d’expiration',
+    it: 'Data di scadenza|Scadenza|Prossima scadenza|Prossimo intervento',
+    nl: 'Vervaldatum|Uiterste datum|Volgende datum|Volgende beurt|Volgende keer|Geldig tot',
   },
   dueHours: {
-    en: 'Due at (hours)|Due hours|Hours due|Due hrs|Due engine hours|Next due (hours)',
+    en: 'Due at (hours)|Due hours|Hours due|Due hrs|Due engine hours|Next due (hours)|Next service (hours)',
     de: 'Fällig bei (Stunden)|Fällig bei|Fällig (Stunden)',
     es: 'Vence a las (horas)|Horas de vencimiento',
     fr: 'Échéance (heures)',
@@ -270,6 +313,22 @@ export const HEADER_ALIASES: Record<HeaderName, Aliases> = {
     fr: 'Toutes les (heures)|Intervalle (heures)',
     it: 'Ogni (ore)|Intervallo (ore)',
     nl: 'Elke (uren)|Interval (uren)',
+  },
+  interval: {
+    en: 'Interval|Frequency|Repeat|Every|Service interval',
+    de: 'Intervall|Turnus|Wiederholung|Wartungsintervall',
+    es: 'Intervalo|Frecuencia|Periodicidad|Cada',
+    fr: 'Intervalle|Fréquence|Périodicité',
+    it: 'Intervallo|Frequenza|Periodicità|Ogni',
+    nl: 'Interval|Frequentie',
+  },
+  lastDone: {
+    en: 'Last done|Last service|Last completed|Last service date',
+    de: 'Zuletzt|Letzte Wartung',
+    es: 'Última vez|Última revisión',
+    fr: 'Dernière fois|Dernier entretien',
+    it: 'Ultima volta|Ultimo intervento',
+    nl: 'Laatste keer|Laatste beurt',
   },
   leadDays: {
     en: 'Alert (days before)|Lead days|Lead time (days)|Days before',

@@ -11,8 +11,8 @@ export const CATEGORY_ALIASES: Record<Expense['category'], Aliases> = {
     nl: 'Brandstof|Benzine',
   },
   mooring: {
-    en: 'Mooring|Moorings|Mooring fees|Moorage|Berth|Berthing|Marina|Slip|Dockage|Harbour dues',
-    de: 'Liegeplatz|Liegegebühr|Liegegeld|Hafengebühr|Hafengeld|Hafen',
+    en: 'Mooring|Moorings|Mooring fees|Moorage|Berth|Berthing|Marina|Slip|Dockage|Harbour dues|Marina fees|Slip fees|Harbour fees',
+    de: 'Liegeplatz|Liegegebühr|Liegegeld|Hafengebühr|Hafengeld|Hafen|Hafengebühren|Liegegebühren',
     es: 'Amarre|Atraque|Puerto',
     fr: 'Amarrage|Place de port|Mouillage|Port',
     it: 'Ormeggio|Posto barca|Porto',

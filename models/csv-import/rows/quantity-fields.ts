@@ -7,10 +7,9 @@ import {
   type CoordinateAxis,
 } from '../cells/coordinate-cell';
 import {resolveNumber, splitNumberCell} from '../cells/number-cell';
-import {FUEL_UNITS, type UnitFactors} from '../cells/unit-tokens';
+import {FUEL_UNITS, getUnitKey, type UnitFactors} from '../cells/unit-tokens';
 import {UNITS_BY_FIELD} from '../field-kinds';
 import {CsvRowError} from '../import-errors';
-import {getMatchKey} from '../tokens';
 import {
   addAdjustment,
   findColumn,
@@ -65,7 +64,7 @@ function readUnitFactor(
   units: UnitFactors | undefined,
   column: Column | undefined,
 ): number | undefined {
-  const unit = getMatchKey(unitText);
+  const unit = getUnitKey(unitText);
   const factor = units?.get(unit);
   if (unit !== '' && factor === undefined) {
     throw new CsvRowError('unknownUnit', column);

@@ -77,6 +77,25 @@ describe('expenses', () => {
     ).toMatchObject({category: 'fuel', notes: 'Diesel'});
   });
 
+  it.each([
+    ['40', 'fuel'],
+    ['0', 'other'],
+  ])('reads a row of %s litres as %s', (litres, expected) => {
+    expect(
+      parseCsvRow('expense', `Date,Amount,Litres\n2026-06-01,1,${litres}`)
+        .category,
+    ).toBe(expected);
+  });
+
+  it('reports a row that is marked as income', () => {
+    expect(
+      parseCsvRow(
+        'expense',
+        'Date,Type,Category,Amount\n2026-06-01,Income,Other,500',
+      ),
+    ).toBe('negativeAmount');
+  });
+
   it('joins a description and a comment', () => {
     expect(
       parseCsvRow(
@@ -156,8 +175,29 @@ describe('reminders', () => {
     });
   });
 
-  it('converts an interval in years to months', () => {
-    expect(parseReminder('Oil,2027-06-01,,2 years').repeatMonths).toBe(24);
+  it.each([
+    ['2 years', 24],
+    ['Every 6 months', 6],
+    ['Annually', 12],
+  ])('reads the interval %s as %d months', (text, expected) => {
+    expect(parseReminder(`Oil,2027-06-01,,${text}`).repeatMonths).toBe(
+      expected,
+    );
+  });
+
+  it.each(['FALSE', 'No', 'nein'])(
+    'leaves a reminder open when Done is %s',
+    text => {
+      expect(
+        parseCsvRow('reminder', `Task,Due,Done?\nOil,2027-06-01,${text}`),
+      ).toMatchObject({completedDate: null});
+    },
+  );
+
+  it('does not import a checked task as open', () => {
+    expect(parseCsvRow('reminder', 'Task,Due,Done?\nOil,2026-06-01,TRUE')).toBe(
+      'invalidDate',
+    );
   });
 
   it('reads an interval of 0 as none', () => {

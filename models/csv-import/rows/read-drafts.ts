@@ -1,10 +1,17 @@
 import type {CsvRecordType} from '../../csv/columns';
-import {CATEGORY_ALIASES, KIND_ALIASES} from '../../csv/value-aliases';
+import type {IsoDate} from '../../dates';
 import {
   LEAD_DAYS_LIMITS,
   REPEAT_MONTHS_LIMITS,
 } from '../../maintenance/reminder-form';
 import {DEFAULT_LEAD_DAYS} from '../../maintenance/reminder-state';
+import {
+  findCategory,
+  findKind,
+  isIncomeLabel,
+  isUncheckedLabel,
+} from '../cells/enum-cell';
+import {parseIntervalWord} from '../cells/interval-cell';
 import type {
   DraftByType,
   ExpenseDraft,
@@ -14,7 +21,6 @@ import type {
   TripDraft,
 } from '../drafts';
 import {CsvRowError} from '../import-errors';
-import {createAliasLookup} from '../tokens';
 import {readDate, readTripTimes} from './date-fields';
 import {readMoney} from './money-fields';
 import {
@@ -39,9 +45,6 @@ import {
   readText,
   readTitle,
 } from './text-fields';
-
-const findCategory = createAliasLookup(CATEGORY_ALIASES);
-const findKind = createAliasLookup(KIND_ALIASES);
 
 export const DRAFT_READERS: {
   [Type in CsvRecordType]: (row: RowContext) => DraftByType[Type];
@@ -97,6 +100,7 @@ function readService(row: RowContext): ServiceDraft {
 
 function readExpense(row: RowContext): ExpenseDraft {
   const date = requireCell(readDate(row, 'date'), row, 'date');
+  rejectIncome(row);
   const {cents, currency} = readMoney(row, 'amount');
   if (cents === 0) {
     throw new CsvRowError('zeroAmount', findColumn(row, 'amount'));
@@ -111,17 +115,31 @@ function readExpense(row: RowContext): ExpenseDraft {
   };
 }
 
-/** In a sheet without a category column, a description such as "Diesel" gives it. */
+function rejectIncome({table, cells}: RowContext): void {
+  for (const index of table.typeColumnIndexes) {
+    if (isIncomeLabel(cells[index] ?? '')) {
+      throw new CsvRowError('negativeAmount', {index});
+    }
+  }
+}
+
+/** In a sheet without a category column, a fuel quantity or a description such as "Diesel" gives it. */
 function readCategory(row: RowContext): ExpenseDraft['category'] {
   if (findColumn(row, 'category')) {
     return (
       readEnum(row, 'category', findCategory, 'unknownCategory') ?? 'other'
     );
   }
-  if (row.table.isFuelLog) {
+  if (hasFuelQuantity(row)) {
     return 'fuel';
   }
   return findCategory(getValueText(row, findColumn(row, 'notes'))) ?? 'other';
+}
+
+function hasFuelQuantity({table, cells}: RowContext): boolean {
+  return table.fuelColumnIndexes.some(index =>
+    /[1-9]/.test(cells[index] ?? ''),
+  );
 }
 
 function readTrip(row: RowContext): TripDraft {
@@ -160,8 +178,7 @@ function readReminder(row: RowContext): ReminderDraft {
     throw new CsvRowError('missingDue');
   }
   // An interval of 0 means that the reminder does not repeat.
-  const repeatMonths =
-    readCount(row, 'repeatMonths', REPEAT_MONTHS_LIMITS.maximum) || null;
+  const repeatMonths = readRepeatMonths(row) || null;
   const repeatHours = readHours(row, findColumn(row, 'repeatHours')) || null;
   if (
     (repeatMonths && dueDate === null) ||
@@ -179,6 +196,19 @@ function readReminder(row: RowContext): ReminderDraft {
     repeatHours,
     leadDays:
       readCount(row, 'leadDays', LEAD_DAYS_LIMITS.maximum) ?? DEFAULT_LEAD_DAYS,
-    completedDate: readDate(row, 'completedDate'),
+    completedDate: readCompletedDate(row),
   };
+}
+
+function readRepeatMonths(row: RowContext): number | null {
+  return (
+    parseIntervalWord(getValueText(row, findColumn(row, 'repeatMonths'))) ??
+    readCount(row, 'repeatMonths', REPEAT_MONTHS_LIMITS.maximum)
+  );
+}
+
+/** A "Done" column can hold checkboxes. An unchecked one leaves the reminder open. */
+function readCompletedDate(row: RowContext): IsoDate | null {
+  const text = getValueText(row, findColumn(row, 'completedDate'));
+  return isUncheckedLabel(text) ? null : readDate(row, 'completedDate');
 }

@@ -1,69 +1,64 @@
 import {isDateText} from '../cells/date-cell';
 import type {ColumnMapping} from '../column-mapping';
+import {listMatchingColumns} from '../header-matching';
 import type {CsvRowErrorCode} from '../import-errors';
 import type {CsvTable} from '../read-table';
 import type {CsvRow} from '../split-rows';
+import {createSplitNumberDetector} from './split-numbers';
 
 const TOTAL_WORDS =
   '(grand |sub-?)?totals?|sum|(gesamt|zwischen)?summe|(ins)?gesamt|suma|somme|sous-total|totaux|(sub)?totale|somma|(sub|eind)?totaal';
 const TOTAL_WORD = new RegExp(`\\b(${TOTAL_WORDS})\\b`, 'i');
 const TOTAL_LABEL = new RegExp(`^(${TOTAL_WORDS})( \\d{4})?:?$`, 'i');
 
-const WHOLE_NUMBER_END = /^\D{0,4}[\d.]*\d$/;
-const FRACTION_OR_GROUP_START = /^\d{1,3}(\.\d+)?\s?\D{0,3}$/;
-
-/** Returns why a row is no record, whatever its values are. */
-export function findShapeError(
-  {cells, hasQuoteError}: CsvRow,
+/** Creates a function that returns why a row is no record, whatever its values are. */
+export function createShapeChecker(
   table: CsvTable,
   mapping: ColumnMapping,
-): CsvRowErrorCode | null {
-  if (hasQuoteError) {
-    return 'unclosedQuote';
-  }
-  if (cells.every((cell, index) => cell === table.headers[index])) {
-    return 'repeatedHeader';
-  }
-  if (hasExtraCells(cells, table)) {
-    return 'extraCells';
-  }
-  return isLabelledTotal(cells, mapping) ? 'totalRow' : null;
+): (row: CsvRow) => CsvRowErrorCode | null {
+  const {headers} = table;
+  const hasSplitNumber = createSplitNumberDetector(table, mapping);
+  const labelIndexes = listLabelColumns(headers, mapping);
+  return ({cells, hasQuoteError}) => {
+    if (hasQuoteError) {
+      return 'unclosedQuote';
+    }
+    if (cells.every((cell, index) => cell === headers[index])) {
+      return 'repeatedHeader';
+    }
+    if (cells.slice(headers.length).some(Boolean) || hasSplitNumber(cells)) {
+      return 'extraCells';
+    }
+    return labelIndexes.some(index => isLabelledTotal(cells, index))
+      ? 'totalRow'
+      : null;
+  };
 }
 
-/** Whether a row holds only figures and "Total". In a notes or place column, that can be the fuel station. */
+/** Lists the columns in which "Total" labels a sum. In a notes or place column, it can be the fuel station. */
+function listLabelColumns(
+  headers: readonly string[],
+  mapping: ColumnMapping,
+): number[] {
+  return [
+    ...[...mapping.keys()].filter(
+      index => mapping[index] === 'title' || mapping[index] === 'category',
+    ),
+    ...listMatchingColumns(headers, 'description', 'title'),
+  ];
+}
+
+/** Whether a row holds only figures, and "Total" at `labelIndex`. */
 function isLabelledTotal(
   cells: readonly string[],
-  mapping: ColumnMapping,
+  labelIndex: number,
 ): boolean {
-  const labelIndex = mapping.findIndex(
-    (field, index) =>
-      (field === 'title' || field === 'category') &&
-      TOTAL_LABEL.test(cells[index] ?? ''),
-  );
   return (
-    labelIndex >= 0 &&
+    TOTAL_LABEL.test(cells[labelIndex] ?? '') &&
     cells.every(
       (cell, index) => index === labelIndex || cell === '' || /\d/.test(cell),
     )
   );
-}
-
-/** Blank cells past the header are harmless, unless an unquoted `12,50` pushed them there. */
-function hasExtraCells(
-  cells: readonly string[],
-  {headers, delimiter}: CsvTable,
-): boolean {
-  if (cells.length <= headers.length) {
-    return false;
-  }
-  const hasSplitNumber =
-    delimiter === ',' &&
-    cells.some(
-      (cell, index) =>
-        WHOLE_NUMBER_END.test(cell) &&
-        FRACTION_OR_GROUP_START.test(cells[index + 1] ?? ''),
-    );
-  return hasSplitNumber || cells.slice(headers.length).some(Boolean);
 }
 
 /** Whether a row that could not be read has a word such as "Total" and no date. */

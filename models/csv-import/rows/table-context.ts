@@ -14,6 +14,7 @@ import {
 import type {ColumnMapping} from '../column-mapping';
 import {findEngineSide, getHeaderEngineName} from '../engine-names';
 import {DATE_FIELDS, isNumberField, UNITS_BY_FIELD} from '../field-kinds';
+import {listMatchingColumns} from '../header-matching';
 import {listTitleCurrencyTokens} from '../header-units';
 import type {CsvImportOptions} from '../import-options';
 import {listColumnCells, type CsvTable} from '../read-table';
@@ -56,8 +57,10 @@ export interface TableContext {
   columnsByField: ReadonlyMap<CsvField, readonly Column[]>;
   /** LubeLogger writes 0 for a cost or a reading that was never entered. */
   isZeroBlank: boolean;
-  /** Every row is a fuel purchase. */
-  isFuelLog: boolean;
+  /** The columns of fuel quantities, mapped or not. */
+  fuelColumnIndexes: readonly number[];
+  /** The columns that can mark a row as income, mapped or not. */
+  typeColumnIndexes: readonly number[];
   /** Reading the rows adds to it. */
   ambiguities: Ambiguities;
 }
@@ -98,12 +101,16 @@ export function createTableContext(
     };
   });
 
-  const headerKeys = table.headers.map(getMatchKey);
+  const {headers} = table;
   return {
     options,
     columnsByField: groupByKey(columns, column => column.field),
-    isZeroBlank: headerKeys.includes('odometer'),
-    isFuelLog: headerKeys.includes('fuelconsumed'),
+    isZeroBlank: headers.map(getMatchKey).includes('odometer'),
+    fuelColumnIndexes: listMatchingColumns(headers, 'fuelUsed', 'fuelUsed'),
+    typeColumnIndexes: [
+      ...listMatchingColumns(headers, 'kind', 'kind'),
+      ...listMatchingColumns(headers, 'category', 'category'),
+    ],
     ambiguities: {
       dateOrder: dateOrders.ambiguity,
       decimalMark: decimalMarks.ambiguity,
