@@ -1,4 +1,5 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo, type ReactElement} from 'react';
@@ -50,6 +51,12 @@ export const PreviewSummary = memo(function PreviewSummaryCard({
   );
   const badges = (
     [
+      {
+        key: 'newEngineCount',
+        count: plan.newEngines.length,
+        icon: Gauge,
+        tone: 'accent',
+      },
       {
         key: 'skippedCount',
         count: skippedLines.length,

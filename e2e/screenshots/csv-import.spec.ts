@@ -93,6 +93,7 @@ test.describe('import', () => {
     await openMapping(page, SERVICES_CSV);
     await captureScreen(page, 'import-mapping');
     await clickButton(page, 'Continue');
+    await expect(page.getByText('4 new services')).toBeVisible();
     await captureScreen(page, 'import-preview');
     await page.getByRole('radio', {name: 'Skipped (2)'}).click();
     await captureScreen(page, 'import-skipped');
@@ -123,6 +124,7 @@ test.describe('import', () => {
     await pickFile(page, TRIPS_CSV);
     await clickButton(page, 'Continue');
     await clickButton(page, 'Continue');
+    await expect(page.getByText('Nothing new to import')).toBeVisible();
     await captureScreen(page, 'import-duplicates');
   });
 
@@ -131,7 +133,9 @@ test.describe('import', () => {
     await clickButton(page, 'Continue');
     await captureScreen(page, 'import-engine-required');
     await clickButton(page, /^Engine hours of/);
-    await page.getByRole('radio', {name: 'Port'}).click();
+    await page.getByRole('radio', {name: 'A new engine'}).click();
+    await expect(page.getByText('1 new engine')).toBeVisible();
+    await captureScreen(page, 'import-new-engine');
     await page.evaluate(() =>
       window.hullkeepPreview.storage.setWriteFailure(true),
     );

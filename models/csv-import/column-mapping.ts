@@ -40,7 +40,7 @@ const FALLBACK_HEADERS: Partial<Record<CsvField, HeaderName[]>> = {
 };
 
 /** Whether several columns can hold `field`. */
-export function isRepeatableField(
+function isRepeatableField(
   field: CsvField,
   recordType: CsvRecordType,
 ): boolean {

@@ -14,7 +14,7 @@ export const CATEGORY_ALIASES: Record<Expense['category'], Aliases> = {
     en: 'Mooring|Moorings|Mooring fees|Moorage|Berth|Berthing|Marina|Slip|Dockage|Harbour dues|Marina fees|Slip fees|Harbour fees',
     de: 'Liegeplatz|Liegegebühr|Liegegeld|Hafengebühr|Hafengeld|Hafen|Hafengebühren|Liegegebühren',
     es: 'Amarre|Atraque|Puerto',
-    fr: 'Amarrage|Place de port|Mouillage|Port',
+    fr: 'Place de port|Amarrage|Mouillage|Port',
     it: 'Ormeggio|Posto barca|Porto',
     nl: 'Ligplaats|Liggeld|Havengeld|Haven',
   },

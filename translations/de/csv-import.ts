@@ -76,6 +76,8 @@ export const csvImport: Translation['csvImport'] = {
     nothingNew: 'Nichts Neues zu importieren',
     whichEngine: 'Welcher Motor ist gemeint?',
     total: 'Summe {{amounts}}',
+    newEngineCount_one: '{{count, number}} neuer Motor',
+    newEngineCount_other: '{{count, number}} neue Motoren',
     skippedCount_one: '{{count, number}} Zeile ausgelassen',
     skippedCount_other: '{{count, number}} Zeilen ausgelassen',
     adjustedCount_one: '{{count, number}} Zeile angepasst',

@@ -71,6 +71,8 @@ export const csvImport = {
     nothingNew: 'Nothing new to import',
     whichEngine: 'Which engine is meant?',
     total: 'Total {{amounts}}',
+    newEngineCount_one: '{{count, number}} new engine',
+    newEngineCount_other: '{{count, number}} new engines',
     skippedCount_one: '{{count, number}} line skipped',
     skippedCount_other: '{{count, number}} lines skipped',
     adjustedCount_one: '{{count, number}} row adjusted',

@@ -76,6 +76,8 @@ export const csvImport: Translation['csvImport'] = {
     nothingNew: 'Nada nuevo que importar',
     whichEngine: '¿De qué motor se trata?',
     total: 'Total: {{amounts}}',
+    newEngineCount_one: '{{count, number}} motor nuevo',
+    newEngineCount_other: '{{count, number}} motores nuevos',
     skippedCount_one: '{{count, number}} línea omitida',
     skippedCount_other: '{{count, number}} líneas omitidas',
     adjustedCount_one: '{{count, number}} fila ajustada',

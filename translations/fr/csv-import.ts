@@ -77,6 +77,8 @@ export const csvImport: Translation['csvImport'] = {
     nothingNew: 'Rien de nouveau à importer',
     whichEngine: 'De quel moteur s’agit-il\u00a0?',
     total: 'Total\u00a0: {{amounts}}',
+    newEngineCount_one: '{{count, number}} nouveau moteur',
+    newEngineCount_other: '{{count, number}} nouveaux moteurs',
     skippedCount_one: '{{count, number}} ligne ignorée',
     skippedCount_other: '{{count, number}} lignes ignorées',
     adjustedCount_one: '{{count, number}} ligne ajustée',

@@ -75,6 +75,8 @@ export const csvImport: Translation['csvImport'] = {
     nothingNew: 'Niente di nuovo da importare',
     whichEngine: 'Di quale motore si tratta?',
     total: 'Totale: {{amounts}}',
+    newEngineCount_one: '{{count, number}} nuovo motore',
+    newEngineCount_other: '{{count, number}} nuovi motori',
     skippedCount_one: '{{count, number}} riga saltata',
     skippedCount_other: '{{count, number}} righe saltate',
     adjustedCount_one: '{{count, number}} riga adattata',

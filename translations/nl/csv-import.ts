@@ -76,6 +76,8 @@ export const csvImport: Translation['csvImport'] = {
     nothingNew: 'Niets nieuws om te importeren',
     whichEngine: 'Om welke motor gaat het?',
     total: 'Totaal {{amounts}}',
+    newEngineCount_one: '{{count, number}} nieuwe motor',
+    newEngineCount_other: '{{count, number}} nieuwe motoren',
     skippedCount_one: '{{count, number}} rij overgeslagen',
     skippedCount_other: '{{count, number}} rijen overgeslagen',
     adjustedCount_one: '{{count, number}} rij aangepast',
