@@ -2,7 +2,6 @@ import type {Translation} from '..';
 
 export const validation: Translation['validation'] = {
   boatRequired: 'Wähle ein Boot.',
-  dateRequired: 'Wähle ein Datum.',
   titleRequired: 'Gib einen Titel ein.',
   tooLong_one: 'Verwende höchstens {{count, number}} Zeichen.',
   tooLong_other: 'Verwende höchstens {{count, number}} Zeichen.',

@@ -1,6 +1,5 @@
 export const validation = {
   boatRequired: 'Choose a boat.',
-  dateRequired: 'Choose a date.',
   titleRequired: 'Enter a title.',
   tooLong_one: 'Use at most {{count, number}} character.',
   tooLong_other: 'Use at most {{count, number}} characters.',

@@ -2,7 +2,6 @@ import type {Translation} from '..';
 
 export const validation: Translation['validation'] = {
   boatRequired: 'Elige un barco.',
-  dateRequired: 'Elige una fecha.',
   titleRequired: 'Introduce un título.',
   tooLong_one: 'Usa como máximo {{count, number}} carácter.',
   tooLong_other: 'Usa como máximo {{count, number}} caracteres.',

@@ -2,7 +2,6 @@ import type {Translation} from '..';
 
 export const validation: Translation['validation'] = {
   boatRequired: 'Choisissez un bateau.',
-  dateRequired: 'Choisissez une date.',
   titleRequired: 'Saisissez un titre.',
   tooLong_one: 'Ne dépassez pas {{count, number}} caractère.',
   tooLong_other: 'Ne dépassez pas {{count, number}} caractères.',

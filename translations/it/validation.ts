@@ -2,7 +2,6 @@ import type {Translation} from '..';
 
 export const validation: Translation['validation'] = {
   boatRequired: 'Scegli una barca.',
-  dateRequired: 'Scegli una data.',
   titleRequired: 'Inserisci un titolo.',
   tooLong_one: 'Usa al massimo {{count, number}} carattere.',
   tooLong_other: 'Usa al massimo {{count, number}} caratteri.',

@@ -2,7 +2,6 @@ import type {Translation} from '..';
 
 export const validation: Translation['validation'] = {
   boatRequired: 'Kies een boot.',
-  dateRequired: 'Kies een datum.',
   titleRequired: 'Voer een titel in.',
   tooLong_one: 'Gebruik maximaal {{count, number}} teken.',
   tooLong_other: 'Gebruik maximaal {{count, number}} tekens.',

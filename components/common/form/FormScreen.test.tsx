@@ -10,6 +10,7 @@ import {
 import {buildBoat} from '../../../__tests__/support/record-builders';
 import {renderApp} from '../../../__tests__/support/render-app';
 import {listStoredRecords} from '../../../__tests__/support/stored-records';
+import {createFakeServices} from '../../../dev/fakes';
 
 async function openFilledForm(name = 'Sea Lark') {
   const services = await renderApp();
@@ -40,6 +41,17 @@ it('announces a field error to screen readers', async () => {
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Use at most 60 characters.',
+  );
+});
+
+it("translates the button above a number field's keypad", async () => {
+  await renderApp({services: createFakeServices({locale: {language: 'de'}})});
+
+  await pressButton('Erstes Boot hinzufügen');
+
+  expect(screen.getByLabelText('Baujahr')).toHaveProp(
+    'inputAccessoryViewButtonLabel',
+    'Weiter',
   );
 });
 

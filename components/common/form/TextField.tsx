@@ -17,6 +17,7 @@ type InputOptions = Pick<
   | 'autoCapitalize'
   | 'autoCorrect'
   | 'autoFocus'
+  | 'inputAccessoryViewButtonLabel'
   | 'inputMode'
   | 'multiline'
   | 'placeholder'
@@ -90,7 +91,17 @@ export function TextField<Values extends FieldValues>({
 export function NumberField<Values extends FieldValues>(
   props: TextFieldProps<Values>,
 ): ReactElement {
-  return <TextField inputMode="decimal" selectTextOnFocus {...props} />;
+  const {t} = useTranslation();
+  // iOS keypads have no return key, and the button that React Native adds is in English by default.
+  const returnKeyLabel = t(props.nextField ? 'common.next' : 'common.done');
+  return (
+    <TextField
+      inputMode="decimal"
+      inputAccessoryViewButtonLabel={returnKeyLabel}
+      selectTextOnFocus
+      {...props}
+    />
+  );
 }
 
 export function NotesField<Values extends FieldValues>(
