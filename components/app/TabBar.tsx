@@ -143,7 +143,7 @@ const useStyles = createThemedStyles(colors => ({
   tabs: {
     ...CONTENT_COLUMN,
     flexDirection: 'row',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
   },
   tab: {
     flexGrow: 1,
@@ -152,7 +152,13 @@ const useStyles = createThemedStyles(colors => ({
     gap: 2,
     paddingVertical: 6,
   },
-  pill: {paddingHorizontal: 15, paddingVertical: SPACING.xs, borderRadius: 15},
+  // The negative margin leaves a short label's spare width to the long ones.
+  pill: {
+    marginHorizontal: -SPACING.xs,
+    paddingHorizontal: 15,
+    paddingVertical: SPACING.xs,
+    borderRadius: 15,
+  },
   selectedPill: {backgroundColor: colors.brandOverlay},
   count: {
     position: 'absolute',

@@ -15,6 +15,7 @@ import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 import {ButtonGrid} from './ButtonGrid';
 import type {HomeNavigation} from './routes';
+import {useIsNarrowScreen} from './use-is-narrow-screen';
 
 interface ShortcutProps {
   icon: LucideIcon;
@@ -24,10 +25,14 @@ interface ShortcutProps {
 
 function Shortcut({icon, label, onPress}: ShortcutProps): ReactElement {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.shortcut}>
       <Icon icon={icon} size={22} />
-      <AppText variant="label" isCentered>
+      <AppText
+        variant={isNarrowScreen ? 'badge' : 'label'}
+        numberOfLines={1}
+        adjustsFontSizeToFit>
         {label}
       </AppText>
     </Touchable>
