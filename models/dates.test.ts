@@ -2,7 +2,6 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
-  countMonthsBetween,
   toIsoDate,
   toLocalDate,
 } from './dates';
@@ -25,8 +24,4 @@ it('adds days across a year boundary', () => {
 
 it('counts whole days across a daylight saving change', () => {
   expect(countDaysBetween('2027-03-01', '2027-04-10')).toBe(40);
-});
-
-it('counts only whole months', () => {
-  expect(countMonthsBetween('2027-06-14', '2027-10-13')).toBe(3);
 });

@@ -60,11 +60,3 @@ export function addMonths(date: IsoDate, monthCount: number): IsoDate {
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
-
-/** Counts whole months. Negative when `endDate` is earlier. */
-export function countMonthsBetween(
-  startDate: IsoDate,
-  endDate: IsoDate,
-): number {
-  return moment.utc(endDate).diff(moment.utc(startDate), 'months');
-}

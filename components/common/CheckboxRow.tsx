@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {CARD_PADDING, SPACING} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
-import {AppText} from './AppText';
+import {ChoiceLabel} from './ChoiceLabel';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
@@ -44,14 +44,11 @@ export function CheckboxRow({
           ]}>
           {isChecked && <Icon icon={Check} color="onAccent" size={16} />}
         </View>
-        <View style={styles.texts}>
-          <AppText color={isDisabled ? 'textMuted' : 'text'}>{label}</AppText>
-          {description ? (
-            <AppText variant="caption" color="textMuted">
-              {description}
-            </AppText>
-          ) : null}
-        </View>
+        <ChoiceLabel
+          label={label}
+          description={description}
+          color={isDisabled ? 'textMuted' : 'text'}
+        />
       </Touchable>
       {action}
     </View>
@@ -83,5 +80,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   checkedBox: {borderColor: colors.accent, backgroundColor: colors.accent},
   disabledBox: {opacity: 0.4},
-  texts: {flex: 1},
 }));

@@ -1,8 +1,16 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 import {SPACING} from '../../styles/metrics';
 import {Chip} from './Chip';
 import type {ChoiceProps} from './option';
+
+/** The margin offsets the chips' touch targets, which are taller than the chips. */
+export const CHIP_GROUP_STYLE: ViewStyle = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  columnGap: SPACING.sm,
+  marginVertical: -SPACING.xs,
+};
 
 interface ChipGroupProps<Value> extends ChoiceProps<Value> {
   background?: 'background' | 'surface';
@@ -16,7 +24,7 @@ export function ChipGroup<Value>({
   background,
 }: ChipGroupProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={CHIP_GROUP_STYLE}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
@@ -30,13 +38,3 @@ export function ChipGroup<Value>({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // The margin offsets the chips' touch targets, which are taller than the chips.
-  group: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    marginVertical: -SPACING.xs,
-  },
-});

@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {createSearchFilter} from '../../models/search';
 import {CARD_PADDING, SPACING} from '../../styles/metrics';
-import {AppText} from './AppText';
+import {ChoiceLabel} from './ChoiceLabel';
 import {NoSearchResults} from './EmptyState';
 import {Icon} from './Icon';
 import {CardSegment} from './list/CardSegment';
@@ -91,16 +91,11 @@ function OptionRow({
       onPress={onPress}
       style={styles.row}>
       {option.icon && <Icon icon={option.icon} />}
-      <View style={styles.texts}>
-        <AppText variant={isSelected ? 'title' : 'body'}>
-          {option.label}
-        </AppText>
-        {option.description ? (
-          <AppText variant="caption" color="textMuted">
-            {option.description}
-          </AppText>
-        ) : null}
-      </View>
+      <ChoiceLabel
+        label={option.label}
+        description={option.description}
+        variant={isSelected ? 'title' : 'body'}
+      />
       {isSelected && <Icon icon={Check} />}
     </Touchable>
   );
@@ -117,5 +112,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.sm,
   },
-  texts: {flex: 1},
 });

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {CARD_PADDING, SPACING} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
-import {AppText} from './AppText';
+import {ChoiceLabel} from './ChoiceLabel';
 import {Touchable} from './Touchable';
 
 interface SwitchRowProps {
@@ -31,14 +31,7 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       style={styles.row}>
       {leading}
-      <View style={styles.texts}>
-        <AppText>{label}</AppText>
-        {description ? (
-          <AppText variant="caption" color="textMuted">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
+      <ChoiceLabel label={label} description={description} />
       <View style={[styles.track, isOn && styles.onTrack]}>
         <View style={styles.thumb} />
       </View>
@@ -54,7 +47,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.md,
   },
-  texts: {flex: 1},
   track: {
     width: 50,
     padding: 3,

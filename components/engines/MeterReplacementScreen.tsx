@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import Replace from 'lucide-react-native/icons/replace';
+import Repeat from 'lucide-react-native/icons/repeat';
 import {useState, type ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -110,7 +110,7 @@ export function MeterReplacementScreen({
           label={t('engines.meter.newMeterHours')}
         />
       </Card>
-      <Banner icon={Replace} message={t('engines.meter.explanation')} />
+      <Banner icon={Repeat} message={t('engines.meter.explanation')} />
     </FormScreen>
   );
 }

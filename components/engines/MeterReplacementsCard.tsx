@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
-import Replace from 'lucide-react-native/icons/replace';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {IsoDate} from '../../models/dates';
@@ -67,7 +67,7 @@ export function MeterReplacementsCard({
         />
       ))}
       <Row
-        leading={<IconTile icon={Replace} />}
+        leading={<IconTile icon={Repeat} />}
         title={t('engines.meter.title')}
         subtitle={t('engines.meter.description')}
         hasChevron

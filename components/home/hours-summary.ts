@@ -7,7 +7,7 @@ import {formatReadingAge} from '../engines/reading-text';
 
 const MAX_LISTED_ENGINE_COUNT = 3;
 
-export interface HoursSummary {
+interface HoursSummary {
   lines: {figure: string; label?: string}[];
   caption: string;
 }

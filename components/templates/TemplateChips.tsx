@@ -2,14 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {toggleItem} from '../../models/collections';
 import {
   SCHEDULE_TEMPLATES,
   type TemplateId,
 } from '../../models/templates/schedule-templates';
-import {SPACING} from '../../styles/metrics';
 import {Chip} from '../common/Chip';
+import {CHIP_GROUP_STYLE} from '../common/ChipGroup';
 import {GroupHeading} from '../common/Headings';
 
 interface TemplateChipsProps {
@@ -25,7 +25,7 @@ export function TemplateChips({
   return (
     <>
       <GroupHeading>{t('templates.equipment')}</GroupHeading>
-      <View style={styles.chips}>
+      <View style={CHIP_GROUP_STYLE}>
         {SCHEDULE_TEMPLATES.map(({id}) => {
           const isSelected = selectedIds.includes(id);
           return (
@@ -43,12 +43,3 @@ export function TemplateChips({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    marginVertical: -SPACING.xs,
-  },
-});

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {openBoatDetail} from '../../__tests__/support/boat-interactions';
 import {
   fillDateField,
   fillTextField,
@@ -18,10 +19,9 @@ import type {TestAccountOptions} from '../../__tests__/support/test-account';
 import type {FakeServices} from '../../dev/fakes';
 import {generateId} from '../../dev/fakes/generate-id';
 
-async function openBoatDetail(records: TestAccountOptions['records']) {
+async function renderBoatDetail(records: TestAccountOptions['records']) {
   const services = await renderApp({records});
-  await pressButton('Boats');
-  await pressButton(/^Sea Lark/);
+  await openBoatDetail();
   return services;
 }
 
@@ -33,7 +33,7 @@ function listReminders(services: FakeServices, title: string) {
 
 describe('the starter schedule of a twin-engine boat', () => {
   async function openStarterSchedule() {
-    const services = await openBoatDetail({
+    const services = await renderBoatDetail({
       boat: [buildBoat()],
       engine: [
         buildEngine({position: 'Port', fuelType: 'petrol'}),
@@ -107,7 +107,7 @@ it('copies a reminder to 24 boats in 3 taps from Boat detail', async () => {
   const otherBoats = Array.from({length: 24}, (_, index) =>
     buildOtherBoat({name: `Tender ${index}`}),
   );
-  const services = await openBoatDetail({
+  const services = await renderBoatDetail({
     boat: [buildBoat(), ...otherBoats],
     engine: [
       buildEngine(),

@@ -26,7 +26,7 @@ export type BoatFields = Pick<
   | 'hullId'
   | 'homePort'
 >;
-export type BoatFormValues = Record<keyof BoatFields, string>;
+type BoatFormValues = Record<keyof BoatFields, string>;
 
 const LENGTH_LIMITS = {
   minimum: 0,

@@ -9,7 +9,7 @@ export const ATTENTION_KINDS = [
   'expired',
   'expiring',
 ] as const;
-export type AttentionKind = (typeof ATTENTION_KINDS)[number];
+type AttentionKind = (typeof ATTENTION_KINDS)[number];
 export type AttentionCounts = Record<AttentionKind, number>;
 
 /** What the fleet view shows for one boat. */

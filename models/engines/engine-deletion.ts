@@ -1,3 +1,4 @@
+import {isReminderOpen} from '../maintenance/reminder-state';
 import {removeRecord, upsertRecord, type Change} from '../record-changes';
 import type {EngineHoursReading, Reminder} from '../records';
 
@@ -14,8 +15,7 @@ export function planEngineDeletion(
   readings: readonly EngineHoursReading[],
 ): EngineDeletion {
   const openReminders = reminders.filter(
-    reminder =>
-      reminder.engineId === engineId && reminder.completedDate === null,
+    reminder => reminder.engineId === engineId && isReminderOpen(reminder),
   );
   const deletedReminders = openReminders.filter(
     ({dueDate}) => dueDate === null,

@@ -16,8 +16,7 @@ export const FUEL_TYPES = ['diesel', 'petrol', 'electric', 'other'] as const;
 type TypedField =
   'make' | 'model' | 'position' | 'horsepower' | 'serialNo' | 'hours';
 export type EngineFields = Pick<Engine, TypedField | 'fuelType'>;
-export type EngineFormValues = Record<TypedField, string> &
-  Pick<Engine, 'fuelType'>;
+type EngineFormValues = Record<TypedField, string> & Pick<Engine, 'fuelType'>;
 
 const HORSEPOWER_LIMITS = {minimum: 0, maximum: 99_999, maxFractionDigits: 1};
 

@@ -14,7 +14,7 @@ export interface HoursUpdateFields {
   /** One value for each engine; null for an engine that was not read. */
   meterHours: (number | null)[];
 }
-export type HoursUpdateValues = {date: IsoDate; meterHours: string[]};
+type HoursUpdateValues = {date: IsoDate; meterHours: string[]};
 
 export interface MeterReplacementFields {
   date: IsoDate;

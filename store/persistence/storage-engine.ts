@@ -7,7 +7,7 @@ import {
   type StoredState,
 } from './stored-format';
 
-export interface WriteObserver {
+interface WriteObserver {
   onWriteFailed(error: unknown): void;
   /** Called at the first successful write after a failed one. */
   onWriteRecovered(): void;
