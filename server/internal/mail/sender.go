@@ -21,9 +21,9 @@ type Sender struct {
 	from   string
 }
 
-// NewSender returns a Sender that connects once for each message.
-func NewSender(cfg config.SMTP) (*Sender, error) {
-	options := []gomail.Option{gomail.WithPort(cfg.Port)}
+// NewSender returns a Sender that connects once for each message; options add to the settings of cfg.
+func NewSender(cfg config.SMTP, options ...gomail.Option) (*Sender, error) {
+	options = append(options, gomail.WithPort(cfg.Port))
 	switch cfg.TLSMode {
 	case config.TLSModeStartTLS:
 		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
@@ -53,6 +53,10 @@ func (s *Sender) SendLoginCode(ctx context.Context, recipient string, language o
 		return fmt.Errorf("build login message: %w", err)
 	}
 	err = s.client.DialAndSendWithContext(ctx, message)
+	// RSET and QUIT can fail after delivery, and a retry would replace the delivered code.
+	if message.IsDelivered() {
+		return nil
+	}
 	// The text of a SendError names the recipient, who must stay out of logs and Redis.
 	if sendErr, ok := errors.AsType[*gomail.SendError](err); ok {
 		if sendErr.ErrorCode() >= 500 {
@@ -60,8 +64,5 @@ func (s *Sender) SendLoginCode(ctx context.Context, recipient string, language o
 		}
 		return fmt.Errorf("send login message: %s: reply code %d", sendErr.Reason, sendErr.ErrorCode())
 	}
-	if err != nil {
-		return fmt.Errorf("send login message: %w", err)
-	}
-	return nil
+	return fmt.Errorf("send login message: %w", err)
 }
