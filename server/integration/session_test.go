@@ -86,3 +86,14 @@ func TestUserMissingFromRestoredDatabaseIsNotReportedAsDeleted(t *testing.T) {
 
 	client.Get("/account").RequireError(http.StatusUnauthorized, "unauthorized")
 }
+
+func TestUserMissingAfterAuthenticationIsNotReportedAsDeleted(t *testing.T) {
+	server := newParallelServer(t)
+	client := server.SignInNewUser()
+
+	// A restore without a transaction loads sessions before users, and foreign keys last.
+	server.ExecuteSQL("ALTER TABLE sessions DROP CONSTRAINT sessions_user_id_fkey")
+	server.ExecuteSQL("DELETE FROM users")
+
+	client.SendRequest(client.NewPushRequest(testserver.BuildBoat())).RequireError(http.StatusUnauthorized, "unauthorized")
+}

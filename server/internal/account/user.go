@@ -2,6 +2,7 @@
 package account
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"time"
@@ -13,8 +14,11 @@ import (
 	"hullkeep/server/internal/openapi"
 )
 
-// ErrDeleted means that the user has deleted the account.
-var ErrDeleted = errors.New("the account is deleted")
+// The reasons for which a signed token has no user.
+var (
+	ErrDeleted     = errors.New("the account is deleted")
+	ErrUnknownUser = errors.New("the user does not exist")
+)
 
 var fallbackSettings = openapi.AccountSettings{
 	FuelUnit:   openapi.FuelUnitL,
@@ -44,12 +48,12 @@ type deletedUser struct {
 	ID uuid.UUID
 }
 
-// FindUser returns an authenticated user, or ErrDeleted if a concurrent request removed the row.
-func FindUser(db *gorm.DB, userID uuid.UUID) (User, error) {
+// FindUser returns an authenticated user, or ErrDeleted or ErrUnknownUser if the row has since been removed.
+func FindUser(db *gorm.DB, userID uuid.UUID, clauses ...clause.Expression) (User, error) {
 	var user User
-	err := db.Take(&user, "id = ?", userID).Error
+	err := db.Clauses(clauses...).Take(&user, "id = ?", userID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return User{}, ErrDeleted
+		return User{}, cmp.Or(CheckNotDeleted(db, userID), ErrUnknownUser)
 	}
 	if err != nil {
 		return User{}, fmt.Errorf("read user %s: %w", userID, err)
@@ -59,7 +63,7 @@ func FindUser(db *gorm.DB, userID uuid.UUID) (User, error) {
 
 // LockUser is FindUser with a row lock, which serializes the user's writes until tx ends.
 func LockUser(tx *gorm.DB, userID uuid.UUID) (User, error) {
-	return FindUser(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), userID)
+	return FindUser(tx, userID, clause.Locking{Strength: clause.LockingStrengthUpdate})
 }
 
 // FindOrCreateUser returns the user with email; defaultSettings may be nil and applies only to a new user.
@@ -79,11 +83,15 @@ func FindOrCreateUser(tx *gorm.DB, email string, defaultSettings *openapi.Accoun
 	return user, nil
 }
 
-// IsDeleted reports whether userID belonged to an account that was deleted.
-func IsDeleted(db *gorm.DB, userID uuid.UUID) (bool, error) {
+// CheckNotDeleted returns ErrDeleted only for a recorded deletion, because that error
+// makes a phone erase its copy. A user can also be missing after a database restore.
+func CheckNotDeleted(db *gorm.DB, userID uuid.UUID) error {
 	var rowCount int64
 	if err := db.Model(&deletedUser{}).Where("id = ?", userID).Count(&rowCount).Error; err != nil {
-		return false, fmt.Errorf("read deleted user %s: %w", userID, err)
+		return fmt.Errorf("read deleted user %s: %w", userID, err)
 	}
-	return rowCount > 0, nil
+	if rowCount > 0 {
+		return ErrDeleted
+	}
+	return nil
 }

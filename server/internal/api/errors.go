@@ -34,6 +34,7 @@ var errorResponses = []struct {
 	{auth.ErrInvalidToken, http.StatusUnauthorized, openapi.ErrorCodeUnauthorized},
 	{auth.ErrRateLimited, http.StatusTooManyRequests, openapi.ErrorCodeRateLimited},
 	{account.ErrDeleted, http.StatusUnauthorized, openapi.ErrorCodeAccountDeleted},
+	{account.ErrUnknownUser, http.StatusUnauthorized, openapi.ErrorCodeUnauthorized},
 	{records.ErrTooManyChanges, http.StatusBadRequest, openapi.ErrorCodeTooManyChanges},
 	{records.ErrStaleSyncEpoch, http.StatusConflict, openapi.ErrorCodeStaleSyncEpoch},
 	{files.ErrNotFound, http.StatusNotFound, openapi.ErrorCodeNotFound},

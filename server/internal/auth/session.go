@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -38,7 +39,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 	var session Session
 	err = db.Take(&session, "id = ? AND user_id = ? AND expires_at > now()", claimed.ID, claimed.UserID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Session{}, getMissingSessionError(db, claimed.UserID)
+		return Session{}, cmp.Or(account.CheckNotDeleted(db, claimed.UserID), ErrInvalidToken)
 	}
 	if err != nil {
 		return Session{}, fmt.Errorf("read session: %w", err)
@@ -75,17 +76,4 @@ func (s *Service) createSession(tx *gorm.DB, userID uuid.UUID) (token string, er
 		return "", fmt.Errorf("create session: %w", err)
 	}
 	return signToken(session, s.secret)
-}
-
-// getMissingSessionError returns account.ErrDeleted only for a recorded deletion, because that
-// error makes a phone erase its copy. A user can also be missing after a database restore.
-func getMissingSessionError(db *gorm.DB, userID uuid.UUID) error {
-	isDeleted, err := account.IsDeleted(db, userID)
-	if err != nil {
-		return err
-	}
-	if isDeleted {
-		return account.ErrDeleted
-	}
-	return ErrInvalidToken
 }
