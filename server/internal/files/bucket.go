@@ -2,8 +2,12 @@ package files
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"io"
 	"net/url"
+	"os"
+	"path/filepath"
 
 	"gocloud.dev/blob"
 	"gocloud.dev/blob/fileblob"
@@ -31,4 +35,32 @@ func OpenBucket(ctx context.Context, storeURL string) (*blob.Bucket, error) {
 		return nil, fmt.Errorf("open FILE_STORE_URL: %w", err)
 	}
 	return bucket, nil
+}
+
+// uploadBlob returns once the blob would survive a power failure, because the app
+// does not upload an acknowledged file again. fileblob never calls fsync.
+func uploadBlob(ctx context.Context, bucket *blob.Bucket, content Content, source io.Reader) error {
+	var localFile *os.File
+	err := bucket.Upload(ctx, content.BlobKey, source, &blob.WriterOptions{
+		ContentType: content.MimeType,
+		BeforeWrite: func(as func(any) bool) error {
+			as(&localFile) // S3 leaves localFile nil.
+			return nil
+		},
+	})
+	if err != nil || localFile == nil {
+		return err
+	}
+	// With NoTempDir, localFile was created in the blob's directory and has been renamed.
+	directory := filepath.Dir(localFile.Name())
+	return errors.Join(syncPath(filepath.Join(directory, filepath.Base(content.BlobKey))), syncPath(directory))
+}
+
+func syncPath(path string) error {
+	file, err := os.Open(filepath.Clean(path))
+	if err != nil {
+		return err
+	}
+	defer file.Close()
+	return file.Sync()
 }

@@ -11,7 +11,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gocloud.dev/blob"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -25,6 +24,8 @@ const (
 	// maxConcurrentWriteBytes bounds memory, because the S3 client buffers each file.
 	maxConcurrentWriteBytes = 2 * MaxFileBytes
 	blobWriteTimeout        = 2 * time.Minute
+	// blobCheckTimeout is short because the check holds the user's lock, which blocks their pushes.
+	blobCheckTimeout = 10 * time.Second
 )
 
 // Upload is a blob that is deleted unless Commit links it to a record.
@@ -118,7 +119,7 @@ func (s *Service) writeBlob(ctx context.Context, content Content, source io.Read
 	defer s.writeSemaphore.Release(content.SizeBytes)
 	ctx, cancel := context.WithTimeout(ctx, blobWriteTimeout)
 	defer cancel()
-	if err := s.bucket.Upload(ctx, content.BlobKey, source, &blob.WriterOptions{ContentType: content.MimeType}); err != nil {
+	if err := uploadBlob(ctx, s.bucket, content, source); err != nil {
 		return fmt.Errorf("write blob %q: %w", content.BlobKey, err)
 	}
 	return nil
@@ -133,6 +134,8 @@ func (s *Service) isStored(ctx context.Context, tx *gorm.DB, row file) (bool, er
 	if err != nil {
 		return false, err
 	}
+	ctx, cancel := context.WithTimeout(ctx, blobCheckTimeout)
+	defer cancel()
 	return s.bucket.Exists(ctx, existing.BlobKey)
 }
 
