@@ -24,3 +24,17 @@ export async function attachReceipt(
   );
   return receipt;
 }
+
+/** Moves `service` and every receipt on the device to another boat. */
+export function moveService(
+  device: SyncDevice,
+  service: ServiceRecord,
+  boatId: string,
+) {
+  return device.saveChanges(
+    upsertRecord('service', {...service, boatId}),
+    ...device
+      .listRecords('attachment')
+      .map(receipt => upsertRecord('attachment', {...receipt, boatId})),
+  );
+}

@@ -12,6 +12,8 @@ export type PulledRecord = ApiSchemas['PulledRecord'];
 /** The `data` of a record on the server. */
 type ServerData = AnyRecord & {editCounts?: EditCounts};
 
+const COMPLETION_FIELDS = ['completedDate', 'completedByServiceId'];
+
 /** Merges the server's version of a record into the device's. Returns undefined to remove the record. */
 export function mergePulledRecord(
   entry: RecordEntry | undefined,
@@ -37,8 +39,10 @@ export function mergePulledRecord(
     pulled.revision,
   );
   const merged = entry ? mergeFields(entry, serverEntry) : serverEntry;
-  // The server deletes the record when it receives the boat's tombstone.
-  return getBoatEntry(getBoatId(merged.data))?.isDeleted ? undefined : merged;
+  // The server deletes the record when it receives the boat's tombstone. An
+  // attachment stays until then, because it follows an owner that has moved.
+  const isBoatDeleted = getBoatEntry(getBoatId(merged.data))?.isDeleted;
+  return isBoatDeleted && pulled.type !== 'attachment' ? undefined : merged;
 }
 
 function parseServerData(
@@ -53,20 +57,36 @@ function parseServerData(
 }
 
 /**
- * An edit has a higher count than every edit that its device had seen, so the
- * higher count never loses a later edit. Equal counts with different values
- * are concurrent edits, of which the one that syncs last wins.
+ * Positive when the local value of `fieldName` wins, and negative when the
+ * server's does. An edit has a higher count than every edit that its device had
+ * seen, so it never loses to one of those.
  */
+function compareEdits(
+  local: RecordEntry,
+  server: RecordEntry,
+  fieldName: string,
+): number {
+  // Reopening a reminder deletes its successor, so a completion that had not
+  // seen the reopening would leave no open reminder.
+  if (COMPLETION_FIELDS.includes(fieldName)) {
+    const reopenOrder = compareEdits(local, server, 'reopenCount');
+    if (reopenOrder !== 0) {
+      return reopenOrder;
+    }
+  }
+  return getEditCount(local, fieldName) - getEditCount(server, fieldName);
+}
+
+/** Equal counts with different values are concurrent edits, of which the one that syncs last wins. */
 function mergeFields(local: RecordEntry, server: RecordEntry): RecordEntry {
   const differingFields = listChangedFields(server.data, local.data);
   const changedFields = Object.keys(local.editCounts ?? {}).filter(
     fieldName => {
-      const localCount = getEditCount(local, fieldName);
-      const serverCount = getEditCount(server, fieldName);
-      return localCount === serverCount
+      const order = compareEdits(local, server, fieldName);
+      return order === 0
         ? local.changedFields?.includes(fieldName) &&
             differingFields.includes(fieldName)
-        : localCount > serverCount;
+        : order > 0;
     },
   );
   if (changedFields.length === 0) {

@@ -3,47 +3,75 @@ import {
   upsertRecord,
   type RecordChange,
 } from '../../models/record-changes';
-import type {Attachment} from '../../models/records';
+import type {AnyRecord, Attachment} from '../../models/records';
 import type {PulledRecord} from '../../models/sync/merge-record';
 import {changesCommitted} from '../records/commit-changes';
 import {selectRecord, selectRecords} from '../records/record-selectors';
 import type {AppThunk, RootState} from '../store-types';
 import {listPendingRecords} from './pending-records';
+import {
+  attachmentsRepaired,
+  ownersDeleted,
+  type DeletedOwner,
+} from './sync-slice';
 
-export interface DeletedOwner {
-  id: string;
-  /** The linked expense, which takes over the receipts if it was kept. */
-  expenseId: string | null;
+function buildDeletedOwner(record: AnyRecord): DeletedOwner {
+  return {
+    id: record.id,
+    expenseId: 'expenseId' in record ? record.expenseId : null,
+  };
 }
 
 /** Lists the records on this device that `pulledRecords` delete. */
-export function listDeletedOwners(
+export function listDeletedRecords(
   state: RootState,
   pulledRecords: readonly PulledRecord[],
-): DeletedOwner[] {
+): AnyRecord[] {
   return pulledRecords
     .filter(pulled => pulled.data === null)
-    .flatMap(({type, id}) => selectRecord(state, type, id) ?? [])
-    .map(record => ({
-      id: record.id,
-      expenseId: 'expenseId' in record ? record.expenseId : null,
-    }));
+    .flatMap(({type, id}) => selectRecord(state, type, id) ?? []);
+}
+
+/**
+ * Stores those of `deletedRecords` that still have attachments, so that the
+ * repair survives an interrupted pull.
+ */
+export function storeDeletedOwners(
+  deletedRecords: readonly AnyRecord[],
+): AppThunk {
+  return (dispatch, getState) => {
+    if (deletedRecords.length === 0) {
+      return;
+    }
+    const state = getState();
+    // The server deletes the attachments of a deleted boat.
+    const ownerIds = new Set(
+      selectRecords(state, 'attachment')
+        .filter(({boatId}) => selectRecord(state, 'boat', boatId))
+        .map(({ownerId}) => ownerId),
+    );
+    const owners = deletedRecords.filter(({id}) => ownerIds.has(id));
+    dispatch(ownersDeleted(owners.map(buildDeletedOwner)));
+  };
 }
 
 /**
  * Makes an attachment that one device added follow the owner that another moved
- * or deleted. Call it only after the last page of a pull.
+ * or deleted. Call it only with the last page of a pull.
  */
-export function repairAttachments(
-  deletedOwners: readonly DeletedOwner[],
-): AppThunk {
+export function repairAttachments(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
+    const pendingRecords = listPendingRecords(state.records);
+    const pendingIds = new Set(pendingRecords.map(record => record.id));
+    const locallyDeletedOwners = pendingRecords
+      .filter(({entry}) => entry.isDeleted)
+      .map(({entry}) => buildDeletedOwner(entry.data));
     const deletedOwnerById = new Map(
-      deletedOwners.map(owner => [owner.id, owner]),
-    );
-    const pendingIds = new Set(
-      listPendingRecords(state.records).map(record => record.id),
+      [...state.sync.deletedOwners, ...locallyDeletedOwners].map(owner => [
+        owner.id,
+        owner,
+      ]),
     );
 
     function listRepairs(attachment: Attachment): RecordChange[] {
@@ -71,6 +99,7 @@ export function repairAttachments(
     if (changes.length > 0) {
       dispatch(changesCommitted(changes));
     }
+    dispatch(attachmentsRepaired());
   };
 }
 

@@ -3,9 +3,9 @@ import type {PulledRecord} from '../../models/sync/merge-record';
 import {selectLocalFiles} from '../files/file-selectors';
 import {uploadsRequeued} from '../files/local-files-reducer';
 import {
-  listDeletedOwners,
+  listDeletedRecords,
   repairAttachments,
-  type DeletedOwner,
+  storeDeletedOwners,
 } from './attachment-repair';
 import {pullProgressed} from './sync-activity-slice';
 import type {SyncContext} from './sync-context';
@@ -21,7 +21,6 @@ const MIN_MERGE_GROWTH = 0.25;
 /** Merges every change above the cursor. */
 export async function pullRecords(context: SyncContext): Promise<void> {
   const {api, awaitWhileRunning, dispatch, flushStorage, getState} = context;
-  const deletedOwners: DeletedOwner[] = [];
   const unmergedRecords: PulledRecord[] = [];
   let mergedCount = 0;
   let pageSize = FIRST_PAGE_SIZE;
@@ -53,14 +52,15 @@ export async function pullRecords(context: SyncContext): Promise<void> {
     if (!hasMore || unmergedRecords.length >= mergedCount * MIN_MERGE_GROWTH) {
       const records = unmergedRecords.splice(0);
       mergedCount += records.length;
-      deletedOwners.push(...listDeletedOwners(getState(), records));
+      const deletedRecords = listDeletedRecords(getState(), records);
       dispatch(recordsPulled({records, syncEpoch, cursorRevision}));
+      dispatch(storeDeletedOwners(deletedRecords));
+      if (!hasMore && mergedCount > 0) {
+        dispatch(repairAttachments());
+      }
       await awaitWhileRunning(flushStorage());
     }
   }
 
-  if (mergedCount > 0) {
-    dispatch(repairAttachments(deletedOwners));
-  }
   dispatch(restoreFinished());
 }

@@ -2,22 +2,34 @@ import {toIsoDateTime} from '../../models/dates';
 import {overlayFields} from '../../models/record-changes';
 import type {ApiSchemas} from '../../models/records';
 import {accountSettingsReceived} from '../settings/settings-slice';
+import {listPendingRecords} from './pending-records';
 import {pullRecords} from './pull-records';
 import {pushRecords} from './push-records';
 import type {SyncContext} from './sync-context';
 import {transferFinished} from './sync-slice';
 
-const MAX_ROUND_COUNT = 5;
+const MAX_STALLED_ROUND_COUNT = 5;
+
+function countPendingRecords({getState}: SyncContext): number {
+  return listPendingRecords(getState().records).length;
+}
 
 /** Pulls, then pushes, and repeats both after a conflict. */
 async function exchangeRecords(context: SyncContext): Promise<void> {
-  for (let round = 1; round <= MAX_ROUND_COUNT; round += 1) {
+  let stalledRoundCount = 0;
+  while (stalledRoundCount < MAX_STALLED_ROUND_COUNT) {
+    const pendingCount = countPendingRecords(context);
     await pullRecords(context);
     if ((await pushRecords(context)) === 'finished') {
       return;
     }
+    if (countPendingRecords(context) >= pendingCount) {
+      stalledRoundCount += 1;
+    }
   }
-  throw new Error(`Pushes still conflict after ${MAX_ROUND_COUNT} pulls`);
+  throw new Error(
+    `Pushes conflicted without progress in ${MAX_STALLED_ROUND_COUNT} rounds`,
+  );
 }
 
 export async function syncRecords(context: SyncContext): Promise<void> {

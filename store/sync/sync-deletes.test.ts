@@ -12,7 +12,7 @@ import {
   syncInOrder,
   type SyncDevice,
 } from '../../__tests__/support/sync-device';
-import {attachReceipt} from '../../__tests__/support/sync-files';
+import {attachReceipt, moveService} from '../../__tests__/support/sync-files';
 import {TEST_EMAIL} from '../../__tests__/support/test-account';
 import {removeRecord, upsertRecord} from '../../models/record-changes';
 
@@ -36,16 +36,6 @@ async function launchDevicesWithReceipt() {
   return {...devices, receipt};
 }
 
-function moveService(device: SyncDevice) {
-  const boatId = otherBoat.id;
-  return device.saveChanges(
-    upsertRecord('service', {...service, boatId}),
-    ...device
-      .listRecords('attachment')
-      .map(receipt => upsertRecord('attachment', {...receipt, boatId})),
-  );
-}
-
 describe('a boat deleted while another device adds to it', () => {
   it.each(['before', 'after'])(
     'takes a record that syncs %s the delete with it',
@@ -63,6 +53,17 @@ describe('a boat deleted while another device adds to it', () => {
       expect(tablet.listRecords('boat')).toEqual([otherBoat]);
     },
   );
+
+  it('does not fail the sync when the added records fill many pushes', async () => {
+    const {phone, tablet} = await launchDevices();
+    const trips = Array.from({length: 400}, () => buildTrip());
+
+    await phone.deleteBoat(BOAT_ID);
+    await tablet.saveChanges(...trips.map(trip => upsertRecord('trip', trip)));
+    await syncInOrder(phone, tablet);
+
+    expect(tablet.services.crashReports.listReports()).toEqual([]);
+  });
 });
 
 describe('a service and its receipt moved off a boat', () => {
@@ -76,7 +77,7 @@ describe('a service and its receipt moved off a boat', () => {
   it('survive when the same device then deletes the boat', async () => {
     const {phone, tablet} = await launchDevicesWithReceipt();
 
-    await moveService(tablet);
+    await moveService(tablet, service, otherBoat.id);
     await tablet.deleteBoat(BOAT_ID);
     await syncInOrder(tablet, phone);
 
@@ -86,7 +87,7 @@ describe('a service and its receipt moved off a boat', () => {
   it('survive when another device deletes the boat without knowing of the move', async () => {
     const {phone, tablet} = await launchDevicesWithReceipt();
 
-    await moveService(phone);
+    await moveService(phone, service, otherBoat.id);
     await tablet.deleteBoat(BOAT_ID);
     await syncInOrder(phone, tablet);
 
@@ -96,7 +97,7 @@ describe('a service and its receipt moved off a boat', () => {
   it('survive when the delete reaches the server before the move', async () => {
     const {phone, tablet} = await launchDevicesWithReceipt();
 
-    await moveService(phone);
+    await moveService(phone, service, otherBoat.id);
     await tablet.deleteBoat(BOAT_ID);
     await syncInOrder(tablet, phone, tablet);
 
@@ -105,7 +106,7 @@ describe('a service and its receipt moved off a boat', () => {
 
   it('survive when the response to that late move is lost', async () => {
     const {phone, tablet} = await launchDevicesWithReceipt();
-    await moveService(phone);
+    await moveService(phone, service, otherBoat.id);
     await tablet.deleteBoat(BOAT_ID);
     await tablet.runSync();
 
@@ -118,7 +119,7 @@ describe('a service and its receipt moved off a boat', () => {
   it('are deleted with their new boat before the move has synced', async () => {
     const {phone, tablet} = await launchDevicesWithReceipt();
 
-    await moveService(phone);
+    await moveService(phone, service, otherBoat.id);
     await phone.deleteBoat(otherBoat.id);
     await syncInOrder(phone, tablet);
 
@@ -145,62 +146,5 @@ describe('a file deleted offline', () => {
     await syncInOrder(tablet, phone);
 
     expect(phone.services.fileStorage.listStoredFiles()).toEqual([]);
-  });
-});
-
-describe('a receipt added to a service on one device', () => {
-  it('is deleted when another device has deleted the service and its expense', async () => {
-    const {phone, tablet, server} = await launchDevices();
-
-    await attachReceipt(phone, service);
-    await tablet.saveChanges(
-      removeRecord('service', service.id),
-      removeRecord('expense', expense.id),
-    );
-    await syncInOrder(phone, tablet, phone, tablet);
-
-    expect(tablet.listRecords('attachment')).toEqual([]);
-    expect(server.listFiles(TEST_EMAIL)).toEqual([]);
-  });
-
-  it('passes to the expense that another device has kept', async () => {
-    const {phone, tablet} = await launchDevices();
-
-    await attachReceipt(phone, service);
-    await tablet.saveChanges(removeRecord('service', service.id));
-    await syncInOrder(tablet, phone, tablet);
-
-    expect(tablet.listRecords('attachment')).toMatchObject([
-      {ownerType: 'expense', ownerId: expense.id},
-    ]);
-  });
-
-  it.each(['before', 'after'])(
-    'follows a move on another device that syncs %s it',
-    async order => {
-      const {phone, tablet} = await launchDevices();
-      const [first, second] =
-        order === 'before' ? [tablet, phone] : [phone, tablet];
-
-      await attachReceipt(phone, service);
-      await moveService(tablet);
-      await syncInOrder(first, second, first);
-
-      expect(first.listRecords('attachment')).toMatchObject([
-        {boatId: otherBoat.id},
-      ]);
-    },
-  );
-
-  it('is kept by a device that does not have the service', async () => {
-    const {phone, tablet, server} = await launchDevices();
-    const rejectedService = buildService();
-    server.setRejection(rejectedService.id, 'invalid_record');
-
-    await phone.saveChanges(upsertRecord('service', rejectedService));
-    await attachReceipt(phone, rejectedService);
-    await syncInOrder(phone, tablet);
-
-    expect(tablet.listRecords('attachment')).toHaveLength(1);
   });
 });

@@ -18,6 +18,7 @@ import {
   getSuccessorId,
 } from '../../models/maintenance/reminder-completion';
 import {removeRecord, upsertRecord} from '../../models/record-changes';
+import type {ServiceRecord} from '../../models/records';
 import {selectRefusedItems, selectWaitingChangeCount} from './sync-selectors';
 
 const boat = buildBoat();
@@ -172,6 +173,13 @@ describe('one reminder completed on two devices', () => {
     return service;
   }
 
+  function reopenReminder(device: SyncDevice, service: ServiceRecord) {
+    const successor = device.getRecord('reminder', successorId);
+    return device.saveChanges(
+      ...buildReopenChanges({reminder, successor}, service),
+    );
+  }
+
   async function completeOnBothDevices() {
     const {phone, tablet} = await launchDevicePair({
       boat: [boat],
@@ -217,15 +225,30 @@ describe('one reminder completed on two devices', () => {
 
   it('leaves one open reminder when one completion is undone', async () => {
     const {phone, tablet, phoneService} = await completeOnBothDevices();
-    const successor = phone.getRecord('reminder', successorId);
 
-    await phone.saveChanges(
-      ...buildReopenChanges({reminder, successor}, phoneService),
-    );
+    await reopenReminder(phone, phoneService);
     await syncInOrder(phone, tablet);
 
     expect(listOpenDueDates(tablet)).toEqual(['2027-09-01']);
   });
+
+  it.each(['before', 'after'])(
+    'leaves it open when an undo syncs %s corrections of the other completion',
+    async order => {
+      const {phone, tablet, phoneService} = await completeOnBothDevices();
+      const [first, second] =
+        order === 'before' ? [phone, tablet] : [tablet, phone];
+
+      await reopenReminder(phone, phoneService);
+      for (const completedDate of ['2027-05-01', '2027-05-02']) {
+        await tablet.editRecord('reminder', reminder.id, {completedDate});
+      }
+      await syncInOrder(first, second, first);
+
+      expect(listOpenDueDates(phone)).toEqual(['2027-09-01']);
+      expect(listOpenDueDates(tablet)).toEqual(['2027-09-01']);
+    },
+  );
 });
 
 describe('a rejected record', () => {

@@ -3,12 +3,21 @@ import type {IsoDateTime} from '../../models/dates';
 import type {PulledRecord} from '../../models/sync/merge-record';
 import {advanceCursor, type PushOutcome} from '../../models/sync/push-batch';
 
+/** A deleted record that can have attachments. */
+export interface DeletedOwner {
+  id: string;
+  /** The linked expense, which takes over the receipts if it was kept. */
+  expenseId: string | null;
+}
+
 /** Persisted in the same transaction as the records that it describes. */
 export interface SyncState {
   /** The history to which revisions belong. Null before the first pull. */
   syncEpoch: string | null;
   /** Every change up to this revision is merged. */
   cursorRevision: number;
+  /** The owners whose attachments wait for the last page of the current pull. */
+  deletedOwners: DeletedOwner[];
   restoreState: 'running' | 'runningInBackground' | 'finished';
   /** The end of the last successful sync that transferred a record. */
   lastTransferAt: IsoDateTime | null;
@@ -23,6 +32,7 @@ interface PulledRecords {
 const initialState: SyncState = {
   syncEpoch: null,
   cursorRevision: 0,
+  deletedOwners: [],
   restoreState: 'running',
   lastTransferAt: null,
 };
@@ -34,6 +44,12 @@ export const syncSlice = createSlice({
     recordsPulled(state, {payload}: PayloadAction<PulledRecords>) {
       state.syncEpoch = payload.syncEpoch;
       state.cursorRevision = payload.cursorRevision;
+    },
+    ownersDeleted(state, {payload}: PayloadAction<DeletedOwner[]>) {
+      state.deletedOwners.push(...payload);
+    },
+    attachmentsRepaired(state) {
+      state.deletedOwners = [];
     },
     recordsPushed(state, {payload}: PayloadAction<readonly PushOutcome[]>) {
       state.cursorRevision = advanceCursor(state.cursorRevision, payload);
@@ -62,6 +78,8 @@ export const syncSlice = createSlice({
 });
 
 export const {
+  attachmentsRepaired,
+  ownersDeleted,
   recordsPulled,
   recordsPushed,
   restoreFinished,
