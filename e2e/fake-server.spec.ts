@@ -30,6 +30,9 @@ const SCENARIOS = {
   'a stale write': [buildWrite('engine', {...engine, hours: 120}, 1)],
   'a write to an unknown ID': [buildWrite('boat', otherBoat, 7)],
   'a delete of an unknown ID': [buildDelete('boat', otherBoat)],
+  'a delete that names another boat': [
+    buildDelete('engine', {...engine, boatId: otherBoat.id}),
+  ],
   'a repeated delete': [
     buildDelete('engine', engine),
     buildDelete('engine', engine),

@@ -27,7 +27,6 @@ export async function startTestServer() {
       ...process.env,
       HTTP_ADDRESS: '127.0.0.1:0',
       DEV_MAILBOX_ADDRESS: '127.0.0.1:0',
-      LOGIN_REQUEST_LIMIT_PER_IP: '10000',
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

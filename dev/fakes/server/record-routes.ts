@@ -74,8 +74,10 @@ export function pushRecords(
     if (data === null && stored?.data === null) {
       return {id, status: 'applied', revision: stored.revision};
     }
+    // A tombstone keeps the stored boat.
+    const tombstone = stored ?? change;
     if (data === null) {
-      return {id, status: 'applied', revision: deleteRecord(change)};
+      return {id, status: 'applied', revision: deleteRecord(tombstone)};
     }
     const reason = hasMatchingIds(change)
       ? database.rejectionsByRecordId.get(id)
@@ -92,7 +94,6 @@ export function pushRecords(
       (stored?.data === null && !isRevival) ||
       records.get(boatId)?.data === null
     ) {
-      const tombstone = stored?.data === null ? stored : change;
       return {id, status: 'conflict', revision: deleteRecord(tombstone)};
     }
     return {id, status: 'applied', revision: writeRecord(change)};
