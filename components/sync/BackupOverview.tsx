@@ -3,45 +3,32 @@ import Clock from 'lucide-react-native/icons/clock';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {selectWaitingUploadCount} from '../../store/files/upload-selectors';
 import {
   selectBackupState,
   selectLastSyncAt,
   selectWaitingChangeCount,
 } from '../../store/sync/sync-selectors';
-import {TONE_COLORS} from '../../styles/colors';
-import {RADIUS, SPACING} from '../../styles/metrics';
-import {useColors} from '../../styles/theme';
 import {useAppSelector, useFormatters} from '../common/app-hooks';
-import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
-import {Icon} from '../common/Icon';
 import {Row} from '../common/Row';
+import {StatusCard} from '../common/StatusCard';
 import {IconTile} from '../common/Tiles';
 import {BACKUP_APPEARANCE} from './backup-appearance';
 
 export function BackupHeadline(): ReactElement {
   const {t} = useTranslation();
-  const colors = useColors();
   const backupState = useAppSelector(selectBackupState);
-  const {icon, tone} = BACKUP_APPEARANCE[backupState];
-  const {content, container} = TONE_COLORS[tone];
   return (
-    <Card>
-      {/* Focusable, so that a keyboard can scroll a list without controls. */}
-      <View tabIndex={0} style={styles.headline}>
-        <View style={[styles.graphic, {backgroundColor: colors[container]}]}>
-          <Icon icon={icon} color={content} size={40} />
-        </View>
-        <AppText variant="headline" role="heading" isCentered>
-          {t(`sync.states.${backupState}.title`)}
-        </AppText>
-        <AppText color="textMuted" isCentered>
-          {t(`sync.states.${backupState}.message`)}
-        </AppText>
-      </View>
-    </Card>
+    // Focusable, so that a keyboard can scroll a list without controls.
+    <View tabIndex={0}>
+      <StatusCard
+        {...BACKUP_APPEARANCE[backupState]}
+        title={t(`sync.states.${backupState}.title`)}
+        message={t(`sync.states.${backupState}.message`)}
+      />
+    </View>
   );
 }
 
@@ -88,13 +75,3 @@ export function BackupFigures(): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: {gap: SPACING.sm, padding: SPACING.xl},
-  graphic: {
-    alignSelf: 'center',
-    marginBottom: SPACING.xs,
-    padding: SPACING.xl,
-    borderRadius: RADIUS.pill,
-  },
-});
