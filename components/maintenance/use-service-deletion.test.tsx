@@ -66,3 +66,20 @@ describe('deleting a service with an expense and a reminder', () => {
     expect(listStoredRecords(services, 'service')).toHaveLength(1);
   });
 });
+
+it('does not offer to reopen a reminder that has been done again since', async () => {
+  services = await renderApp({
+    records: {boat: [buildBoat()], reminder: [oilChange]},
+  });
+  for (const title of ['First change', 'Second change']) {
+    await pressButton(/^Done: Oil change/);
+    await fillTextField('Title', title);
+    await pressButton('Save');
+  }
+  await openService('First change');
+
+  await pressButton('Delete service');
+  await chooseDialogAction(services, 'Delete');
+
+  expect(services.dialogs.getOpenDialog()).toBeNull();
+});

@@ -1,5 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {buildReopenChanges} from '../../models/maintenance/reminder-completion';
+import {
+  buildReopenChanges,
+  canReopenReminder,
+  type Completion,
+} from '../../models/maintenance/reminder-completion';
 import type {RecordChange} from '../../models/record-changes';
 import type {ServiceRecord} from '../../models/records';
 import {selectServiceCompletions} from '../../store/maintenance/service-selectors';
@@ -19,8 +23,14 @@ export function useServiceDeletion(
   const store = useAppStore();
   const confirmDeletion = useSourceDeletion();
 
+  function listReopenableCompletions(): Completion[] {
+    return selectServiceCompletions(store.getState(), service.id).filter(
+      canReopenReminder,
+    );
+  }
+
   async function requestReopenChanges(): Promise<RecordChange[] | null> {
-    const completions = selectServiceCompletions(store.getState(), service.id);
+    const completions = listReopenableCompletions();
     const title = completions[0]?.reminder.title;
     if (title === undefined) {
       return [];
@@ -39,8 +49,8 @@ export function useServiceDeletion(
       return choice === null ? null : [];
     }
     // Read again, because a sync can edit a successor while the dialog is open.
-    return selectServiceCompletions(store.getState(), service.id).flatMap(
-      completion => buildReopenChanges(completion, service),
+    return listReopenableCompletions().flatMap(completion =>
+      buildReopenChanges(completion, service),
     );
   }
 

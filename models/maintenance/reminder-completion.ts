@@ -8,7 +8,7 @@ import {
   type RecordChange,
 } from '../record-changes';
 import type {Reminder, ServiceRecord} from '../records';
-import type {ReminderStatus} from './reminder-state';
+import {isReminderOpen, type ReminderStatus} from './reminder-state';
 
 /** The date from which a successor's months are counted. */
 export type RepeatOrigin = 'dueDate' | 'serviceDate';
@@ -134,6 +134,11 @@ export function buildCorrectionChanges(
   return options && editedService.engineId === storedService.engineId
     ? buildCompletionChanges(completion.reminder, editedService, options)
     : [markCompleted(completion.reminder, editedService)];
+}
+
+/** False once the job has been done again, because reopening would start a second series. */
+export function canReopenReminder({successor}: Completion): boolean {
+  return successor === undefined || isReminderOpen(successor);
 }
 
 /** Opens a reminder again, and removes its successor if that is untouched. */
