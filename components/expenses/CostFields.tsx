@@ -67,7 +67,7 @@ export function CostFields({
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          message={t('expenses.link.removalWarning')}
+          message={t(`expenses.link.${source.type}.removalWarning`)}
         />
       )}
     </>

@@ -154,14 +154,22 @@ describe('Also done', () => {
     ).toEqual(['Impeller', 'Antifouling']);
   });
 
-  it('completes the ticked reminders with one expense', async () => {
+  it('completes the ticked reminders', async () => {
+    await pressButton(/^Done: Oil change/);
+    await pressControl('checkbox', 'Impeller');
+
+    await pressButton('Save');
+
+    expect(listCompletedTitles()).toEqual(['Impeller', 'Oil change']);
+  });
+
+  it('adds one expense for several reminders', async () => {
     await pressButton(/^Done: Oil change/);
     await pressControl('checkbox', 'Impeller');
     await fillTextField('Cost', '300');
 
     await pressButton('Save');
 
-    expect(listCompletedTitles()).toEqual(['Impeller', 'Oil change']);
     expect(listStoredRecords(services, 'expense')).toMatchObject([
       {amountCents: 30000, category: 'maintenance'},
     ]);

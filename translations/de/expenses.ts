@@ -47,9 +47,9 @@ export const expenses: Translation['expenses'] = {
     deleteQuestion: 'Auch die zugehörige Ausgabe über {{amount}} löschen?',
     keepExpense: 'Ausgabe behalten',
     deleteBoth: 'Beides löschen',
-    removalWarning:
-      'Beim Speichern wird die zugehörige Ausgabe samt Notizen und Belegen gelöscht.',
     service: {
+      removalWarning:
+        'Beim Speichern wird die zugehörige Ausgabe samt Notizen gelöscht. Der Service behält seine Belege.',
       description:
         'Aus diesem Service. Kosten, Datum, Boot und Belege ändern sich in beiden Einträgen.',
       moveWarning:
@@ -58,6 +58,8 @@ export const expenses: Translation['expenses'] = {
         'Der Service und seine Belege bleiben, aber seine Kosten zählen nicht mehr zu deinen Summen.',
     },
     trip: {
+      removalWarning:
+        'Beim Speichern wird die zugehörige Ausgabe samt Notizen und Belegen gelöscht.',
       description:
         'Aus diesem Törn. Kosten, Datum und Boot ändern sich in beiden Einträgen.',
       moveWarning:

@@ -45,9 +45,9 @@ export const expenses = {
     deleteQuestion: 'Delete its expense of {{amount}} as well?',
     keepExpense: 'Keep the expense',
     deleteBoth: 'Delete both',
-    removalWarning:
-      'Saving will delete the linked expense, with its notes and receipts.',
     service: {
+      removalWarning:
+        'Saving will delete the linked expense and its notes. The service keeps its receipts.',
       description:
         'From this service. Cost, date, boat and receipts change in both.',
       moveWarning:
@@ -56,6 +56,8 @@ export const expenses = {
         'The service and its receipts stay, but its cost no longer counts in your totals.',
     },
     trip: {
+      removalWarning:
+        'Saving will delete the linked expense, with its notes and receipts.',
       description: 'From this trip. Cost, date and boat change in both.',
       moveWarning:
         'The trip moves to this boat too, and loses its engine hours.',

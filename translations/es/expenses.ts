@@ -47,9 +47,9 @@ export const expenses: Translation['expenses'] = {
     deleteQuestion: '¿Eliminar también su gasto de {{amount}}?',
     keepExpense: 'Conservar el gasto',
     deleteBoth: 'Eliminar ambos',
-    removalWarning:
-      'Al guardar se eliminará el gasto vinculado, con sus notas y recibos.',
     service: {
+      removalWarning:
+        'Al guardar se eliminará el gasto vinculado, con sus notas. El trabajo conserva sus recibos.',
       description:
         'Viene de este trabajo. El coste, la fecha, el barco y los recibos cambian en ambos.',
       moveWarning:
@@ -58,6 +58,8 @@ export const expenses: Translation['expenses'] = {
         'El trabajo y sus recibos se conservan, pero su coste deja de contar en tus totales.',
     },
     trip: {
+      removalWarning:
+        'Al guardar se eliminará el gasto vinculado, con sus notas y recibos.',
       description:
         'Viene de esta travesía. El coste, la fecha y el barco cambian en ambos.',
       moveWarning:

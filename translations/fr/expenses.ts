@@ -47,9 +47,9 @@ export const expenses: Translation['expenses'] = {
     deleteQuestion: 'Supprimer aussi la dépense liée de {{amount}}\u00a0?',
     keepExpense: 'Conserver la dépense',
     deleteBoth: 'Supprimer les deux',
-    removalWarning:
-      'En validant, vous supprimerez la dépense liée, avec ses notes et ses reçus.',
     service: {
+      removalWarning:
+        'En validant, vous supprimerez la dépense liée, avec ses notes. L’intervention conserve ses reçus.',
       description:
         'Liée à cette intervention. Coût, date, bateau et reçus changent des deux côtés.',
       moveWarning:
@@ -58,6 +58,8 @@ export const expenses: Translation['expenses'] = {
         'L’intervention et ses reçus sont conservés, mais son coût ne compte plus dans vos totaux.',
     },
     trip: {
+      removalWarning:
+        'En validant, vous supprimerez la dépense liée, avec ses notes et ses reçus.',
       description:
         'Liée à cette sortie. Coût, date et bateau changent des deux côtés.',
       moveWarning:

@@ -47,9 +47,9 @@ export const expenses: Translation['expenses'] = {
     deleteQuestion: 'Eliminare anche la spesa collegata di {{amount}}?',
     keepExpense: 'Conserva la spesa',
     deleteBoth: 'Elimina anche la spesa',
-    removalWarning:
-      'Salvando eliminerai la spesa collegata, con note e ricevute.',
     service: {
+      removalWarning:
+        'Salvando eliminerai la spesa collegata, con le sue note. L’intervento conserva le sue ricevute.',
       description:
         'Collegata a questo intervento. Costo, data, barca e ricevute cambiano in entrambi.',
       moveWarning:
@@ -58,6 +58,8 @@ export const expenses: Translation['expenses'] = {
         'L’intervento e le sue ricevute restano, ma il costo non rientra più nei totali.',
     },
     trip: {
+      removalWarning:
+        'Salvando eliminerai la spesa collegata, con note e ricevute.',
       description:
         'Collegata a questa uscita. Costo, data e barca cambiano in entrambe.',
       moveWarning: 'Anche l’uscita passa a questa barca e perde le ore motore.',

@@ -47,9 +47,9 @@ export const expenses: Translation['expenses'] = {
     deleteQuestion: 'Ook de bijbehorende uitgave van {{amount}} verwijderen?',
     keepExpense: 'Uitgave bewaren',
     deleteBoth: 'Beide verwijderen',
-    removalWarning:
-      'Als je opslaat, wordt de bijbehorende uitgave verwijderd, met notities en bonnen.',
     service: {
+      removalWarning:
+        'Als je opslaat, wordt de bijbehorende uitgave verwijderd, met notities. De bonnen blijven bij de beurt.',
       description:
         'Van deze beurt. Kosten, datum, boot en bonnen veranderen in beide.',
       moveWarning: 'De beurt gaat ook naar deze boot, zonder de draaiuren.',
@@ -57,6 +57,8 @@ export const expenses: Translation['expenses'] = {
         'De beurt en de bonnen blijven, maar de kosten tellen niet meer mee in je totalen.',
     },
     trip: {
+      removalWarning:
+        'Als je opslaat, wordt de bijbehorende uitgave verwijderd, met notities en bonnen.',
       description: 'Van deze tocht. Kosten, datum en boot veranderen in beide.',
       moveWarning: 'De tocht gaat ook naar deze boot, zonder de draaiuren.',
       deleteMessage:
