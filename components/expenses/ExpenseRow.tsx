@@ -14,7 +14,7 @@ import {joinDetails} from '../common/join-details';
 import {Row, RowFigure} from '../common/Row';
 import {IconTile} from '../common/Tiles';
 import {CATEGORY_ICONS} from './category-options';
-import {getExpenseTitle} from './expense-text';
+import {getExpenseTitle, isLongAmount} from './expense-text';
 
 export const ExpenseRow = memo(function ({
   expense,
@@ -50,6 +50,7 @@ export const ExpenseRow = memo(function ({
           {hasReceipt && <Icon icon={Paperclip} color="textMuted" size={14} />}
         </>
       }
+      isTrailingStacked={isLongAmount(amount)}
       accessibilityLabel={joinDetails(
         title,
         amount,

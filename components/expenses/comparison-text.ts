@@ -61,7 +61,9 @@ function formatPercentage(
     return NO_PERCENTAGE;
   }
   const magnitude = Math.abs(percentage);
-  const fractionDigits = magnitude < 10 ? 1 : 0;
+  // A fall that rounds to 100% would read as no spend at all.
+  const fractionDigits =
+    magnitude < 10 || Math.round(magnitude) === 100 ? 1 : 0;
   return t('summaries.percentage', {
     value: formatSign(percentage) + formatNumber(magnitude, fractionDigits),
   });

@@ -7,6 +7,7 @@ import {capitalizeText, type Formatters} from '../../models/formatters';
 import type {Expense} from '../../models/records';
 
 const MAX_EXCERPT_LENGTH = 48;
+const MAX_TRAILING_AMOUNT_LENGTH = 12;
 
 /** The source's title, else the first line of the notes, else null. */
 export function getExpenseTitle(
@@ -24,6 +25,11 @@ export function getExpenseTitle(
   return characters.length > MAX_EXCERPT_LENGTH
     ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…`
     : firstLine;
+}
+
+/** True for an amount that would crowd out the title of its row. */
+export function isLongAmount(amountText: string): boolean {
+  return amountText.length > MAX_TRAILING_AMOUNT_LENGTH;
 }
 
 /** "June 2027" or "2027" */

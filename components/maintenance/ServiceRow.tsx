@@ -16,6 +16,7 @@ import {Icon} from '../common/Icon';
 import {joinDetails} from '../common/join-details';
 import {Row, RowFigure} from '../common/Row';
 import {IconTile} from '../common/Tiles';
+import {isLongAmount} from '../expenses/expense-text';
 import {useOwnerLabel} from './use-owner-label';
 
 const ICON_BY_KIND: Record<ServiceKind, LucideIcon> = {
@@ -36,6 +37,10 @@ export const ServiceRow = memo(function ({
   const receiptCount = useAppSelector(
     state => selectOwnerAttachments(state, id).length,
   );
+  const cost =
+    costCents === null
+      ? null
+      : formatters.formatMoney(costCents, service.currency);
   const subtitleLines = [
     // The heading of the group gives the year.
     joinDetails(
@@ -55,11 +60,7 @@ export const ServiceRow = memo(function ({
       subtitle={subtitleLines.filter(Boolean).join('\n')}
       trailing={
         <>
-          {costCents !== null && (
-            <RowFigure>
-              {formatters.formatMoney(costCents, service.currency)}
-            </RowFigure>
-          )}
+          {cost !== null && <RowFigure>{cost}</RowFigure>}
           {receiptCount > 0 && (
             <View
               role="img"
@@ -72,6 +73,7 @@ export const ServiceRow = memo(function ({
           )}
         </>
       }
+      isTrailingStacked={cost !== null && isLongAmount(cost)}
       onPress={() => navigation.navigate('ServiceEdit', {serviceId: id})}
     />
   );
