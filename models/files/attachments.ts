@@ -119,15 +119,6 @@ export function buildAttachmentChanges(
   ];
 }
 
-export function moveAttachments(
-  attachments: readonly Attachment[],
-  {ownerType, ownerId, boatId}: AttachmentOwner,
-): Change[] {
-  return attachments.map(attachment =>
-    upsertRecord('attachment', {...attachment, ownerType, ownerId, boatId}),
-  );
-}
-
 export function removeAttachments(
   attachments: readonly Attachment[],
 ): Change[] {

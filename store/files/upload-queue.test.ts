@@ -14,7 +14,7 @@ import {SYNC_DELAY_MS} from '../sync/sync-task';
 import {uploadsRequeued} from './local-files-reducer';
 import {retryFailedUploads} from './upload-queue';
 import {
-  selectRefusedUploadCount,
+  selectRefusedUploads,
   selectUploadStatus,
   selectWaitingUploadCount,
 } from './upload-selectors';
@@ -240,7 +240,7 @@ describe.each([
   });
 
   it('counts the file as refused', () => {
-    expect(selectRefusedUploadCount(account.store.getState())).toBe(1);
+    expect(selectRefusedUploads(account.store.getState())).toHaveLength(1);
   });
 });
 

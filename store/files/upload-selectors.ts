@@ -52,10 +52,6 @@ export function selectWaitingUploadCount(state: RootState): number {
   return selectWaitingUploadIds(state).length;
 }
 
-export function selectRefusedUploadCount(state: RootState): number {
-  return selectRefusedUploads(state).length;
-}
-
 /** A draft or another device's file counts as done: this device has nothing to upload. */
 export function selectUploadStatus(
   state: RootState,
