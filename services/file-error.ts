@@ -6,6 +6,7 @@ export type FileErrorCode =
   | 'tooLarge'
   | 'undecodable'
   | 'unreadable'
+  | 'unsupportedImageType'
   | 'unsupportedType';
 
 /** A file could not be picked, read, converted or stored on the device. */

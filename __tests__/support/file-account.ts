@@ -43,7 +43,12 @@ export function importDraft(
   {bytes, fileName}: SelectedFile = buildSelectedFile('application/pdf'),
 ) {
   const uri = services.fileStorage.writeTemporaryFile(bytes);
-  return store.dispatch(importFile({uri, fileName}, MAX_ATTACHMENT_EDGE_PX));
+  return store.dispatch(
+    importFile(
+      {uri, fileName},
+      {maxEdgePx: MAX_ATTACHMENT_EDGE_PX, acceptsPdf: true},
+    ),
+  );
 }
 
 /** Saves a receipt of `SERVICE` as its form would, and returns the file's ID. */

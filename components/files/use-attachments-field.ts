@@ -39,6 +39,7 @@ export function useAttachmentsField<Values extends FieldValues>(
 
   const fileImport = useFileImport({
     maxEdgePx: MAX_ATTACHMENT_EDGE_PX,
+    acceptsPdf: true,
     maxCount: MAX_SELECTION_COUNT,
     onFileImported(file) {
       retainDraft(file.id);

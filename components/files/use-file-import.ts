@@ -4,7 +4,7 @@ import {Keyboard} from 'react-native';
 import type {DraftFile} from '../../models/files/file-record';
 import {FileError, type FileErrorCode} from '../../services/file-error';
 import type {PickedFile} from '../../services/picker-service';
-import {importFile} from '../../store/files/import-file';
+import {importFile, type ImportOptions} from '../../store/files/import-file';
 import {useAppDispatch, useServices} from '../common/app-hooks';
 
 export type FileSource = 'camera' | 'library' | 'files';
@@ -15,8 +15,7 @@ export interface ImportResult {
   errorCodes: FileErrorCode[];
 }
 
-interface FileImportOptions {
-  maxEdgePx: number;
+interface FileImportOptions extends ImportOptions {
   /** The most images that the library lets the user select. */
   maxCount: number;
   onFileImported: (file: DraftFile) => void | Promise<void>;
@@ -32,10 +31,10 @@ export interface FileImport {
 const EMPTY_RESULT: ImportResult = {importedCount: 0, errorCodes: []};
 
 export function useFileImport({
-  maxEdgePx,
   maxCount,
   onFileImported,
   onImportingChange,
+  ...importOptions
 }: FileImportOptions): FileImport {
   const {crashReports, pickers} = useServices();
   const dispatch = useAppDispatch();
@@ -66,7 +65,7 @@ export function useFileImport({
     const errorCodes: FileErrorCode[] = [];
     for (const file of files) {
       try {
-        await onFileImported(await dispatch(importFile(file, maxEdgePx)));
+        await onFileImported(await dispatch(importFile(file, importOptions)));
       } catch (error) {
         errorCodes.push(getErrorCode(error));
       }

@@ -64,6 +64,14 @@ describe('adding photos', () => {
     expect(screen.getByText('1 of 30')).toBeVisible();
   });
 
+  it('refuses PDF content', async () => {
+    await addPhotos(services, [buildSelectedFile('application/pdf')]);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Only JPEG, PNG and HEIC images can be added as photos.',
+    );
+  });
+
   it('shows a progress bar', async () => {
     services.fileTransfer.setDelay(4000);
     await addPhotos(services, [IMAGE]);

@@ -48,6 +48,7 @@ function AddPhotoRow({boatId, photoCount}: AddPhotoRowProps): ReactElement {
   const chooseSource = useSourceChoice(t('photos.add'), ['camera', 'library']);
   const {lastResult, importFiles} = useFileImport({
     maxEdgePx: MAX_PHOTO_EDGE_PX,
+    acceptsPdf: false,
     maxCount: MAX_PHOTO_COUNT - photoCount,
     onFileImported: savePhoto,
     onImportingChange: setIsImporting,

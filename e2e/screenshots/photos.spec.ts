@@ -47,13 +47,17 @@ test.describe('demo account', () => {
       connectivity.setOnline(true);
     });
     await addPhoto(page, Buffer.from('Not an image'));
-    await page.getByText(/^Only PDF/).scrollIntoViewIfNeeded();
+    await page.getByText(/^Only JPEG/).scrollIntoViewIfNeeded();
     await captureScreen(page, 'photos-failed');
   });
 
   test('photo viewer', async ({page}) => {
     await openSecondPhoto(page);
     await captureScreen(page, 'photo-viewer');
+
+    await getButton(page, 'Delete').click();
+    await expect(page.getByRole('alertdialog')).toBeVisible();
+    await captureScreen(page, 'photo-delete');
   });
 
   test('receipts', async ({page}) => {

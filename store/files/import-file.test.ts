@@ -99,7 +99,9 @@ it('refuses a picked URI that has no file', async () => {
   const pickedFile = {uri: 'file:///temporary/missing', fileName: null};
 
   await expect(
-    account.store.dispatch(importFile(pickedFile, 3000)),
+    account.store.dispatch(
+      importFile(pickedFile, {maxEdgePx: 3000, acceptsPdf: true}),
+    ),
   ).rejects.toMatchObject({code: 'unreadable'});
 });
 

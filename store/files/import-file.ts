@@ -18,6 +18,11 @@ import {draftAdded} from './transfers-slice';
 
 const MAX_FILE_NAME_LENGTH = 255;
 
+export interface ImportOptions {
+  maxEdgePx: number;
+  acceptsPdf: boolean;
+}
+
 /**
  * Checks a picked file and moves it to the document directory, an image as a
  * JPEG of at most `maxEdgePx`. Rejects with `FileError`. The caller passes the
@@ -25,13 +30,13 @@ const MAX_FILE_NAME_LENGTH = 255;
  */
 export function importFile(
   {uri, fileName}: PickedFile,
-  maxEdgePx: number,
+  {maxEdgePx, acceptsPdf}: ImportOptions,
 ): AppThunk<Promise<DraftFile>> {
   return async (dispatch, _getState, {services: {fileStorage, images}}) => {
     const temporaryUris = [uri];
     try {
       await readValidSize(fileStorage, uri);
-      const mime = await readMimeType(fileStorage, uri);
+      const mime = await readValidMimeType(fileStorage, uri, acceptsPdf);
       if (mime === 'application/pdf') {
         return await dispatch(storeDraft({uri, fileName}, mime));
       }
@@ -88,15 +93,18 @@ async function readValidSize(
   return sizeBytes;
 }
 
-async function readMimeType(
+async function readValidMimeType(
   fileStorage: FileStorageService,
   uri: string,
+  acceptsPdf: boolean,
 ): Promise<MimeType> {
   const mime = detectMimeType(
     await fileStorage.readLeadingBytes(uri, SIGNATURE_BYTE_COUNT),
   );
-  if (!mime) {
-    throw new FileError('unsupportedType');
+  if (mime === null || (mime === 'application/pdf' && !acceptsPdf)) {
+    throw new FileError(
+      acceptsPdf ? 'unsupportedType' : 'unsupportedImageType',
+    );
   }
   return mime;
 }

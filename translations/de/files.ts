@@ -31,6 +31,8 @@ export const files: Translation['files'] = {
       'Dieses Bild ist beschädigt, oder das Gerät kann sein Format nicht lesen.',
     unreadable:
       'Diese Datei ließ sich nicht lesen. Falls sie in der Cloud liegt, lade sie zuerst herunter.',
+    unsupportedImageType:
+      'Als Fotos lassen sich nur JPEG-, PNG- und HEIC-Bilder hinzufügen.',
     unsupportedType:
       'Du kannst nur PDF-, JPEG-, PNG- und HEIC-Dateien hinzufügen.',
   },

@@ -25,6 +25,8 @@ export const files = {
     undecodable: 'This image is damaged, or this phone can’t read its format.',
     unreadable:
       'This file couldn’t be read. If it’s in cloud storage, download it first.',
+    unsupportedImageType:
+      'Only JPEG, PNG and HEIC images can be added as photos.',
     unsupportedType: 'Only PDF, JPEG, PNG and HEIC files can be added.',
   },
   upload: {

@@ -31,6 +31,8 @@ export const files: Translation['files'] = {
       'La imagen está dañada o este teléfono no puede leer su formato.',
     unreadable:
       'No se ha podido leer este archivo. Si está en la nube, descárgalo primero.',
+    unsupportedImageType:
+      'Solo se pueden añadir como fotos imágenes JPEG, PNG y HEIC.',
     unsupportedType: 'Solo se pueden añadir archivos PDF, JPEG, PNG y HEIC.',
   },
   upload: {

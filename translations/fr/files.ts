@@ -31,6 +31,8 @@ export const files: Translation['files'] = {
       'Cette image est endommagée, ou ce téléphone ne lit pas son format.',
     unreadable:
       'Impossible de lire ce fichier. S’il est dans le cloud, téléchargez-le d’abord.',
+    unsupportedImageType:
+      'Seules les images JPEG, PNG et HEIC peuvent être ajoutées comme photos.',
     unsupportedType: 'Seuls les fichiers PDF, JPEG, PNG et HEIC sont acceptés.',
   },
   upload: {

@@ -29,6 +29,8 @@ export const files: Translation['files'] = {
     undecodable:
       'L’immagine è danneggiata o questo telefono non ne legge il formato.',
     unreadable: 'Impossibile leggere il file. Se è nel cloud, prima scaricalo.',
+    unsupportedImageType:
+      'Come foto puoi aggiungere solo immagini JPEG, PNG e HEIC.',
     unsupportedType: 'Puoi aggiungere solo file PDF, JPEG, PNG e HEIC.',
   },
   upload: {

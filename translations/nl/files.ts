@@ -31,6 +31,8 @@ export const files: Translation['files'] = {
       'Deze afbeelding is beschadigd, of deze telefoon kan het bestandstype niet lezen.',
     unreadable:
       'Dit bestand kon niet worden gelezen. Staat het in de cloud? Download het dan eerst.',
+    unsupportedImageType:
+      'Je kunt alleen JPEG-, PNG- en HEIC-afbeeldingen als foto toevoegen.',
     unsupportedType:
       'Je kunt alleen pdf-, JPEG-, PNG- en HEIC-bestanden toevoegen.',
   },
