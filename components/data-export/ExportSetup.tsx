@@ -3,6 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Boat} from '../../models/records';
 import {selectIsRestored} from '../../store/sync/sync-slice';
+import {useHasLargeText} from '../../styles/theme';
 import {BoatThumbnail} from '../boats/BoatThumbnail';
 import {useAppSelector} from '../common/app-hooks';
 import {AppText} from '../common/AppText';
@@ -36,6 +37,7 @@ export function ExportSetup({
   children,
 }: ExportSetupProps): ReactElement {
   const {t} = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isRestored = useAppSelector(selectIsRestored);
   return (
     <>
@@ -49,7 +51,7 @@ export function ExportSetup({
         )}
         <Card>
           <Row
-            leading={<BoatThumbnail boat={boat} />}
+            leading={!hasLargeText && <BoatThumbnail boat={boat} />}
             title={title}
             subtitle={description}
           />

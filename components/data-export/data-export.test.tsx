@@ -50,8 +50,8 @@ async function launchWithRecords() {
   return launchApp(await createRestoredServices({records}));
 }
 
-/** An offline phone whose user has postponed the restore and added a boat. */
-async function launchBeforeRestore() {
+/** An offline phone with one boat, whose restore continues in the background. */
+async function launchDuringRestore() {
   const services = createOfflineServices();
   const {token, user} = services.server.createSession(TEST_EMAIL);
   await new SessionStorage(services).activateAccount(
@@ -102,7 +102,7 @@ describe('ZIP export', () => {
   });
 
   it('warns that the restore has not finished', async () => {
-    await launchBeforeRestore();
+    await launchDuringRestore();
     await pressButton('Settings');
     await pressButton(/^Export everything/);
 

@@ -17,7 +17,7 @@ import {useAppDispatch} from '../common/app-hooks';
 import {Banner} from '../common/Banner';
 import {Card} from '../common/Card';
 import {Columns} from '../common/Columns';
-import {BoatField} from '../common/form/BoatField';
+import {BoatColumns} from '../common/form/BoatColumns';
 import {ChipField} from '../common/form/ChoiceFields';
 import {DateField} from '../common/form/DateField';
 import {FormScreen} from '../common/form/FormScreen';
@@ -85,7 +85,9 @@ export function DocumentEditScreen({
       />
       <Card>
         <TextField control={control} name="title" label={t('common.title')} />
-        <BoatField control={control} name="boatId" />
+        <BoatColumns control={control} name="boatId">
+          {null}
+        </BoatColumns>
         <Columns>
           <DateField
             control={control}

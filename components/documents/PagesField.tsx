@@ -120,9 +120,16 @@ function SourceButton({icon, label, onPress}: SourceButtonProps): ReactElement {
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.source, !hasLargeText && styles.sourceColumn]}>
+      style={[
+        styles.source,
+        hasLargeText ? styles.wideSource : styles.sourceColumn,
+      ]}>
       <Icon icon={icon} size={24} />
-      <AppText variant="action" color="accent" isCentered>
+      <AppText
+        variant="action"
+        color="accent"
+        isCentered
+        style={styles.sourceLabel}>
         {label}
       </AppText>
     </Touchable>
@@ -134,6 +141,8 @@ const useStyles = createThemedStyles(colors => ({
   sources: {gap: SPACING.sm},
   sourceRow: {flexDirection: 'row'},
   sourceColumn: {flex: 1},
+  wideSource: {flexDirection: 'row', justifyContent: 'center', gap: SPACING.md},
+  sourceLabel: {flexShrink: 1},
   source: {
     alignItems: 'center',
     gap: SPACING.xs,
