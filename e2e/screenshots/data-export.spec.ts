@@ -92,13 +92,18 @@ test('export with missing files', async ({page}) => {
 });
 
 test('export during a restore', async ({page}) => {
-  await openPreview(page, {account: 'demo'});
+  await openPreview(page, {account: 'fleet'});
   await removeStoredRecords(page);
-  await clickButton(page, 'Use what’s on this phone');
-  await clickButton(page, /^Add .*boat/);
-  await page.getByLabel('Name', {exact: true}).fill('Tern');
-  await clickButton(page, 'Save');
-  await clickButton(page, /^Export records/);
+  await page.evaluate(() =>
+    window.hullkeepPreview.server.setResponseDelay(50_000),
+  );
+  await setOnline(page, true);
+  await expect(async () => {
+    await page.evaluate(() => window.hullkeepPreview.clock.advanceBy(50_000));
+    await expect(page.getByText(/^[3-9]\d%/)).toBeVisible({timeout: 1000});
+  }).toPass();
+  await clickButton(page, 'Continue in the background');
+  await openAccountExport(page);
   await expect(page.getByText('still being restored')).toBeVisible();
   await captureScreen(page, 'export-restoring');
 });

@@ -49,7 +49,7 @@ testDisplayVariants('document-edit', {account: 'demo'}, openNewDocument);
 test('documents without a boat and without documents', async ({page}) => {
   await openPreview(page, {account: 'empty'});
   await openDocumentsTab(page);
-  await expect(page.getByText('No boat yet')).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'No boat yet'})).toBeVisible();
   await captureScreen(page, 'documents-no-boat');
 
   await getButton(page, 'Add your first boat').click();
@@ -138,6 +138,15 @@ test.describe('demo account', () => {
     await getButton(page, 'Save').click();
     await expect(page.getByText('Enter a title.')).toBeVisible();
     await captureScreen(page, 'document-errors');
+  });
+
+  test('failed save', async ({page}) => {
+    await page.evaluate(() =>
+      window.hullkeepPreview.storage.setWriteFailure(true),
+    );
+    await saveNewDocument(page);
+    await expect(page.getByText(/^Couldn’t save/).first()).toBeVisible();
+    await captureScreen(page, 'document-save-failed');
   });
 
   test('renewal', async ({page}) => {

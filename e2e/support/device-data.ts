@@ -10,6 +10,7 @@ export async function removeStoredFiles(page: Page) {
     return fileStorage.removeFile(fileStorage.resolveUri('files'));
   });
   await page.reload();
+  await expect(page.getByRole('tab').first()).toBeVisible();
 }
 
 /** Relaunches offline and signed in, before the first restore. */
@@ -25,4 +26,5 @@ export async function removeStoredRecords(page: Page) {
     }
   });
   await page.goto('/?locale=en-GB');
+  await expect(page.getByText('Couldn’t fetch your records')).toBeVisible();
 }
