@@ -81,6 +81,19 @@ test('signed out', async ({page}) => {
   await captureState(page, 'Signed out', 'backup-signed-out');
 });
 
+test('storage full', async ({page}) => {
+  await openPreview(page, {
+    account: 'demo',
+    beforeLaunch: ({server}) => server.setResponseDelay(50_000),
+  });
+  await openBackupScreen(page);
+  await page.evaluate(() => {
+    window.hullkeepPreview.storage.setWriteFailure(true);
+    window.hullkeepPreview.clock.advanceBy(50_000);
+  });
+  await captureState(page, 'Backup paused', 'backup-storage-full');
+});
+
 test('refused records', async ({page}) => {
   await openPreview(page, {
     account: 'demo',
@@ -107,6 +120,9 @@ test('restore progress', async ({page}) => {
     await expect(page.getByText(/^[3-9]\d%/)).toBeVisible({timeout: 1000});
   }).toPass();
   await captureState(page, 'Restoring your records', 'restore-progress');
+  await page.getByRole('button', {name: 'Continue in the background'}).click();
+  await openBackupScreen(page);
+  await captureState(page, 'Restoring', 'backup-restoring');
 });
 
 test('restore failure', async ({page}) => {
