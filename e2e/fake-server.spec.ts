@@ -41,6 +41,10 @@ const SCENARIOS = {
     buildDelete('engine', engine),
     buildWrite('engine', engine, 3),
   ],
+  'an edit of a deleted boat': [
+    buildDelete('boat', boat),
+    buildWrite('boat', boat, 1),
+  ],
   'a write to a deleted boat': [
     buildDelete('boat', boat),
     buildWrite('engine', builder.addEngine({boatId: boat.id, hours: 0})),

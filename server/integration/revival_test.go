@@ -83,3 +83,14 @@ func TestLateBlobDeletionKeepsFileOfRevivedRecord(t *testing.T) {
 	server.WaitForBlobDeletions()
 	assert.Equal(t, upload.Content, client.Get(filePath).Body)
 }
+
+func TestStaleBoatEditKeepsBoatTombstoneBeforeItsCascade(t *testing.T) {
+	client := newParallelServer(t).SignInNewUser()
+	boat := client.ApplyChange(testserver.BuildBoat())
+	client.ApplyChange(testserver.BuildExpense(boat.ID))
+	client.ApplyChange(boat.ToDelete())
+
+	client.PushChanges(boat)
+
+	assert.Equal(t, boat.ID, client.PullPage(0).Records[0].ID)
+}

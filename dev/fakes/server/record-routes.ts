@@ -89,6 +89,9 @@ export function pushRecords(
     if (stored?.data && !isCurrent) {
       return {id, status: 'conflict', revision: stored.revision};
     }
+    if (stored?.data === null && stored.type === 'boat' && baseRevision > 0) {
+      return {id, status: 'conflict', revision: stored.revision};
+    }
     const isRevival = isCurrent && stored.boatId !== boatId;
     if (
       (stored?.data === null && !isRevival) ||

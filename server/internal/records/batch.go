@@ -65,6 +65,9 @@ func (b *batch) applyWrite(c change) openapi.PushResult {
 	// This case comes first because a stale change can name a deleted boat that the record has since left.
 	case isStored && !isRecordDeleted && stored.Revision != c.BaseRevision:
 		return b.buildResult(c, openapi.PushResultStatusConflict)
+	// A boat's tombstone keeps its revision, because a revival needs it pulled before those of the boat's records.
+	case b.isBoatDeleted(c.ID) && c.BaseRevision > 0:
+		return b.buildResult(c, openapi.PushResultStatusConflict)
 	case (isRecordDeleted && !isRevival) || b.isBoatDeleted(c.BoatID):
 		// The new revision puts the tombstone in the client's next pull, wherever its cursor is.
 		b.writeTombstone(c)
