@@ -85,9 +85,7 @@ export function DocumentEditScreen({
       />
       <Card>
         <TextField control={control} name="title" label={t('common.title')} />
-        <BoatColumns control={control} name="boatId">
-          {null}
-        </BoatColumns>
+        <BoatColumns control={control} name="boatId" />
         <Columns>
           <DateField
             control={control}

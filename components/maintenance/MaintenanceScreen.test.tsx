@@ -203,7 +203,7 @@ describe('the permission banner', () => {
   it('opens the system settings', async () => {
     const {notifications} = await renderDeniedPermission();
 
-    await pressButton('Open settings');
+    await pressButton('Open Settings');
 
     expect(notifications.getSettingsOpenCount()).toBe(1);
   });
@@ -217,7 +217,7 @@ describe('the permission banner', () => {
       lifecycle.setForeground(true);
     });
 
-    expect(screen.queryByRole('button', {name: 'Open settings'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Open Settings'})).toBeNull();
   });
 });
 

@@ -112,6 +112,13 @@ test('a new reminder', async ({page}) => {
   await captureScreen(page, 'reminder-filled');
 });
 
+test('a new reminder under All boats', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await openNewForm(page, 'New reminder');
+  await page.getByRole('radio', {name: 'Kittiwake'}).last().click();
+  await captureScreen(page, 'reminder-new-all-boats');
+});
+
 test('an existing reminder', async ({page}) => {
   await openPreview(page, {account: 'demo'});
   await openOilReminder(page);
@@ -170,6 +177,7 @@ test('an existing service', async ({page}) => {
   await openPreview(page, {account: 'demo'});
   await openHistory(page);
   await page.getByRole('searchbox').fill('Engine oil and filter');
+  await expect(page.getByText('Rig inspection')).toBeHidden();
   await page
     .getByRole('button', {name: /^Engine oil and filter/})
     .first()

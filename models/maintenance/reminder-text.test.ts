@@ -37,9 +37,9 @@ it.each([
 });
 
 it.each([
-  [12, 150, 'every 150 h or 12 months'],
+  [12, 150, 'every 150\u00a0h or 12 months'],
   [1, null, 'every month'],
-  [null, 100, 'every 100 h'],
+  [null, 100, 'every 100\u00a0h'],
   [null, null, null],
 ])(
   'formats %s months and %s hours as %j',

@@ -17,11 +17,11 @@ export const maintenance = {
   kinds: {routine: 'Routine', repair: 'Repair', inspection: 'Inspection'},
   engine: {label: 'Engine', none: 'No engine'},
   interval: {
-    hours: 'every {{hours, number}} h',
+    hours: 'every {{hours, number}}\u00a0h',
     months_one: 'every month',
     months_other: 'every {{count, number}} months',
-    both_one: 'every {{hours, number}} h or month',
-    both_other: 'every {{hours, number}} h or {{count, number}} months',
+    both_one: 'every {{hours, number}}\u00a0h or month',
+    both_other: 'every {{hours, number}}\u00a0h or {{count, number}} months',
   },
   left: {
     today: 'Due today',

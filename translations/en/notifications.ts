@@ -3,7 +3,7 @@ export const notifications = {
   permission: {
     message:
       'Notifications are off, so you won’t be alerted when something is due.',
-    action: 'Open settings',
+    action: 'Open Settings',
   },
   dueDate: {
     today: 'Due today',

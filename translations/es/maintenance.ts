@@ -24,11 +24,11 @@ export const maintenance: Translation['maintenance'] = {
   },
   engine: {label: 'Motor', none: 'Sin motor'},
   interval: {
-    hours: 'cada {{hours, number}} h',
+    hours: 'cada {{hours, number}}\u00a0h',
     months_one: 'cada mes',
     months_other: 'cada {{count, number}} meses',
-    both_one: 'cada {{hours, number}} h o cada mes',
-    both_other: 'cada {{hours, number}} h o {{count, number}} meses',
+    both_one: 'cada {{hours, number}}\u00a0h o cada mes',
+    both_other: 'cada {{hours, number}}\u00a0h o {{count, number}} meses',
   },
   left: {
     today: 'Vence hoy',

@@ -20,13 +20,13 @@ export const maintenance: Translation['maintenance'] = {
   kinds: {routine: 'Entretien', repair: 'Réparation', inspection: 'Inspection'},
   engine: {label: 'Moteur', none: 'Aucun moteur'},
   interval: {
-    hours: 'toutes les {{hours, number}} h',
+    hours: 'toutes les {{hours, number}}\u00a0h',
     months_one: '{{count, number}} fois par mois',
     months_other: 'tous les {{count, number}} mois',
     both_one:
-      'toutes les {{hours, number}} h ou {{count, number}} fois par mois',
+      'toutes les {{hours, number}}\u00a0h ou {{count, number}} fois par mois',
     both_other:
-      'toutes les {{hours, number}} h ou tous les {{count, number}} mois',
+      'toutes les {{hours, number}}\u00a0h ou tous les {{count, number}} mois',
   },
   left: {
     today: 'À faire aujourd’hui',

@@ -24,11 +24,11 @@ export const maintenance: Translation['maintenance'] = {
   },
   engine: {label: 'Motore', none: 'Nessun motore'},
   interval: {
-    hours: 'ogni {{hours, number}} h',
+    hours: 'ogni {{hours, number}}\u00a0h',
     months_one: 'ogni mese',
     months_other: 'ogni {{count, number}} mesi',
-    both_one: 'ogni {{hours, number}} h o ogni mese',
-    both_other: 'ogni {{hours, number}} h o {{count, number}} mesi',
+    both_one: 'ogni {{hours, number}}\u00a0h o ogni mese',
+    both_other: 'ogni {{hours, number}}\u00a0h o {{count, number}} mesi',
   },
   left: {
     today: 'Scade oggi',

@@ -28,7 +28,7 @@ interface BoatChoiceProps<Values extends FieldValues> extends Omit<
 export function BoatColumns<Values extends FieldValues>({
   children,
   ...fieldProps
-}: BoatChoiceProps<Values> & {children: ReactNode}): ReactElement {
+}: BoatChoiceProps<Values> & {children?: ReactNode}): ReactElement {
   const {control, name} = fieldProps;
   const boatId: string = useWatch({control, name});
   const [initialBoatId] = useState(boatId);
