@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
+import {applyColorScheme} from './color-scheme';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
 
@@ -9,7 +10,7 @@ const FAILING_IMPACTS = ['serious', 'critical'];
  */
 export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({colorScheme});
+    await applyColorScheme(page, colorScheme);
     await waitForRendering(page);
     await page.screenshot({
       path: `screenshots/${name}.${colorScheme}.png`,
