@@ -1,6 +1,11 @@
 import {expect, test} from '@playwright/test';
 import {captureScreen, openPreview, testDisplayVariants} from '../support';
-import {clickButton, openBoatDetail, openBoatList} from './boat-navigation';
+import {
+  addFirstBoat,
+  clickButton,
+  openBoatDetail,
+  openBoatList,
+} from './boat-navigation';
 
 for (const account of ['demo', 'fleet', 'long'] as const) {
   test(`boat list for the ${account} account`, async ({page}) => {
@@ -29,6 +34,7 @@ test('boat detail, deletion and archiving', async ({page}) => {
   await clickButton(page, 'Delete boat');
   await captureScreen(page, 'boat-delete');
   await clickButton(page, 'Archive instead');
+  await page.getByText(/^Archived on/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'boat-detail-archived');
   await clickButton(page, 'Back');
   await captureScreen(page, 'boats-archived');
@@ -50,8 +56,32 @@ test('boat form', async ({page}) => {
   await page.getByLabel('Name', {exact: true}).fill('Sea Lark');
   await page.getByLabel('Year').clear();
   await clickButton(page, 'Save');
-  await expect(page.getByText('No reminders yet')).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Engines'})).toBeVisible();
   await captureScreen(page, 'boat-detail-new');
+});
+
+test('boat form while saving', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await openBoatDetail(page, 'Sea Lark');
+  await clickButton(page, 'Edit');
+  await page.evaluate(() =>
+    window.hullkeepPreview.storage.setWriteDelay(600_000),
+  );
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'boat-form-saving');
+});
+
+test('boat list after the last boat is deleted', async ({page}) => {
+  await openPreview(page, {account: 'empty'});
+  await addFirstBoat(page);
+  await clickButton(page, 'Back');
+  await openBoatDetail(page, 'Sea Lark');
+  await clickButton(page, 'Delete boat');
+  await clickButton(page, 'Delete');
+  await page
+    .locator('[aria-hidden=true]', {hasText: 'Sea Lark deleted'})
+    .waitFor();
+  await captureScreen(page, 'boats-empty');
 });
 
 test('boat form after a failed save', async ({page}) => {

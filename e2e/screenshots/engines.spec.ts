@@ -1,6 +1,6 @@
-import {expect, test, type Page} from '@playwright/test';
+import {test, type Page} from '@playwright/test';
 import {captureScreen, openPreview, testDisplayVariants} from '../support';
-import {clickButton, openBoatDetail} from './boat-navigation';
+import {addFirstBoat, clickButton, openBoatDetail} from './boat-navigation';
 
 async function openDemoEngine(page: Page) {
   await openBoatDetail(page, 'Sea Lark');
@@ -9,10 +9,7 @@ async function openDemoEngine(page: Page) {
 
 test('new engine', async ({page}) => {
   await openPreview(page, {account: 'empty'});
-  await clickButton(page, 'Add your first boat');
-  await page.getByLabel('Name', {exact: true}).fill('Sea Lark');
-  await clickButton(page, 'Save');
-  await expect(page.getByText('No reminders yet')).toBeVisible();
+  await addFirstBoat(page);
   await clickButton(page, 'Add engine');
   await captureScreen(page, 'engine-new');
 });
@@ -23,6 +20,14 @@ test('engine form and deletion', async ({page}) => {
   await captureScreen(page, 'engine-edit');
   await clickButton(page, 'Delete engine');
   await captureScreen(page, 'engine-delete');
+});
+
+test('twin engine without a position', async ({page}) => {
+  await openPreview(page, {account: 'demo'});
+  await openBoatDetail(page, 'Sea Lark');
+  await clickButton(page, 'Add engine');
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'engine-new-error');
 });
 
 test('engine readings', async ({page}) => {

@@ -1,6 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {captureScreen, openPreview, testDisplayVariants} from '../support';
-import {clickButton, openBoatDetail} from './boat-navigation';
+import {addFirstBoat, clickButton, openBoatDetail} from './boat-navigation';
 
 test('home for all boats, one engine and twin engines', async ({page}) => {
   await openPreview(page, {account: 'demo'});
@@ -28,15 +28,15 @@ test('home without a boat, with a new boat and with an archived boat', async ({
   await openPreview(page, {account: 'empty'});
   await expect(page.getByText('Welcome aboard')).toBeVisible();
   await captureScreen(page, 'home-empty');
-  await clickButton(page, 'Add your first boat');
-  await page.getByLabel('Name', {exact: true}).fill('Sea Lark');
-  await clickButton(page, 'Save');
+  await addFirstBoat(page);
   await clickButton(page, 'Back');
   await captureScreen(page, 'home-new-boat');
   await openBoatDetail(page, 'Sea Lark');
   await clickButton(page, /^Archive boat/);
   await page.getByRole('tab', {name: 'Home'}).click();
-  await expect(page.getByText('No boat in use')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'No boat in use'}),
+  ).toBeVisible();
   await captureScreen(page, 'home-all-archived');
 });
 

@@ -21,6 +21,15 @@ test('settings', async ({page}) => {
   await captureScreen(page, 'settings-currency');
 });
 
+test('notification permission denied', async ({page}) => {
+  await openPreview(page, {
+    account: 'demo',
+    beforeLaunch: services => services.notifications.setPermission(false),
+  });
+  await openSettings(page);
+  await captureScreen(page, 'settings-permission-denied');
+});
+
 test('sign out', async ({page}) => {
   await openPreview(page, {account: 'demo'});
   await openSettings(page);

@@ -55,6 +55,19 @@ test('wrong code', async ({page}) => {
   await captureScreen(page, 'sign-in-code-wrong');
 });
 
+test('sign-in that cannot be stored', async ({page}) => {
+  await openPreview(page);
+  await submitEmail(page);
+  await expect(page.getByRole('textbox')).toHaveCount(6);
+  const code = await page.evaluate(() => {
+    window.hullkeepPreview.storage.setWriteFailure(true);
+    return window.hullkeepPreview.server.getLoginCode('empty@hullkeep.test');
+  });
+  await page.keyboard.type(String(code));
+  await expect(page.getByRole('button', {name: 'Try again'})).toBeVisible();
+  await captureScreen(page, 'sign-in-save-failed');
+});
+
 test('expired session', async ({page}) => {
   await openPreview(page, {
     account: 'demo',
