@@ -3,6 +3,7 @@ import {openBoatDetail} from '../../__tests__/support/boat-interactions';
 import {
   fillDateField,
   fillTextField,
+  performAction,
   pressButton,
   pressControl,
 } from '../../__tests__/support/interactions';
@@ -13,8 +14,9 @@ import {
   buildReminder,
   ENGINE_ID,
 } from '../../__tests__/support/record-builders';
-import {renderApp} from '../../__tests__/support/render-app';
+import {launchApp, renderApp} from '../../__tests__/support/render-app';
 import {listStoredRecords} from '../../__tests__/support/stored-records';
+import {launchDevicePair} from '../../__tests__/support/sync-device';
 import type {TestAccountOptions} from '../../__tests__/support/test-account';
 import type {FakeServices} from '../../dev/fakes';
 import {generateId} from '../../dev/fakes/generate-id';
@@ -129,4 +131,25 @@ it('copies a reminder to 24 boats in 3 taps from Boat detail', async () => {
       listReminders(services, 'Oil change').map(reminder => reminder.boatId),
     ).size,
   ).toBe(25);
+});
+
+it('skips a ticked boat that another device deletes', async () => {
+  const deletedBoat = buildOtherBoat({name: 'Tern'});
+  const {phone, tablet} = await launchDevicePair({
+    boat: [buildBoat(), buildOtherBoat(), deletedBoat],
+    reminder: [buildReminder()],
+  });
+  await tablet.deleteBoat(deletedBoat.id);
+  await tablet.runSync();
+  await phone.sessionManager.closeSession();
+  const services = await launchApp(phone.services);
+  await openBoatDetail();
+  await pressButton(/^Copy reminders/);
+  await pressControl('checkbox', 'All other boats');
+
+  await performAction(() => services.connectivity.setOnline(true));
+
+  expect(
+    await screen.findByRole('button', {name: 'Add 1 reminder'}),
+  ).toBeVisible();
 });
