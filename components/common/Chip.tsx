@@ -1,13 +1,15 @@
 import type {LucideIcon} from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {ColorName} from '../../styles/colors';
 import {MAX_BAR_FONT_SCALE, RADIUS, SPACING} from '../../styles/metrics';
 import {useColors} from '../../styles/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
+
+const MAX_WIDTH = 280;
 
 type ChipBackground = 'background' | 'surface' | 'brand';
 
@@ -50,6 +52,7 @@ export function Chip({
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const colors = useColors();
+  const {fontScale} = useWindowDimensions();
   const {content, container} = (
     isSelected ? SELECTED_COLORS : UNSELECTED_COLORS
   )[background];
@@ -60,7 +63,7 @@ export function Chip({
       aria-checked={isCheckable ? isSelected : undefined}
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
-      style={styles.target}>
+      style={[styles.target, {maxWidth: MAX_WIDTH * fontScale}]}>
       <View style={[styles.chip, {backgroundColor: colors[container]}]}>
         {icon && <Icon icon={icon} color={content} size={16} />}
         <AppText
@@ -85,7 +88,6 @@ const styles = StyleSheet.create({
   target: {
     justifyContent: 'center',
     flexShrink: 1,
-    maxWidth: 280,
     paddingVertical: SPACING.xs,
   },
   chip: {

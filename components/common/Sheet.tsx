@@ -90,6 +90,9 @@ const useStyles = createThemedStyles(colors => ({
     flexShrink: 1,
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
+    // In dark mode the scrim has nearly the sheet's colour.
+    borderTopWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.background,
   },
   tallSheet: {flex: 1},
