@@ -40,14 +40,14 @@ const twins = [
 describe('formatHoursSummary', () => {
   it("shows a single engine's hours without a label", () => {
     expect(formatHoursSummary([buildStatus()], ONE_BOAT).lines).toEqual([
-      {figure: '100.0 h'},
+      {figure: '100.0\u00a0h'},
     ]);
   });
 
   it('labels twin engines by position', () => {
     expect(formatHoursSummary(twins, ONE_BOAT).lines).toEqual([
-      {figure: '510.2 h', label: 'Port'},
-      {figure: '498.7 h', label: 'Starboard'},
+      {figure: '510.2\u00a0h', label: 'Port'},
+      {figure: '498.7\u00a0h', label: 'Starboard'},
     ]);
   });
 

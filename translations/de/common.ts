@@ -32,7 +32,7 @@ export const common: Translation['common'] = {
     withCount_other: '{{label}}, {{count, number}} zu erledigen',
   },
   units: {L: 'L', gal: 'gal', m: 'm', ft: 'ft'},
-  quantity: '{{value}} {{unit}}',
+  quantity: '{{value}}\u00a0{{unit}}',
   hours: '{{value}}\u00a0h',
   currency: {label: 'Währung', search: 'Währung suchen'},
   boatSwitcher: {

@@ -30,8 +30,8 @@ export const common = {
     withCount_other: '{{label}}, {{count, number}} need attention',
   },
   units: {L: 'L', gal: 'gal', m: 'm', ft: 'ft'},
-  quantity: '{{value}} {{unit}}',
-  hours: '{{value}} h',
+  quantity: '{{value}}\u00a0{{unit}}',
+  hours: '{{value}}\u00a0h',
   currency: {label: 'Currency', search: 'Search currencies'},
   boatSwitcher: {
     allBoats: 'All boats',

@@ -32,8 +32,8 @@ export const common: Translation['common'] = {
     withCount_other: '{{label}}, {{count, number}} requieren atención',
   },
   units: {L: 'L', gal: 'gal', m: 'm', ft: 'pies'},
-  quantity: '{{value}} {{unit}}',
-  hours: '{{value}} h',
+  quantity: '{{value}}\u00a0{{unit}}',
+  hours: '{{value}}\u00a0h',
   currency: {label: 'Moneda', search: 'Buscar monedas'},
   boatSwitcher: {
     allBoats: 'Toda la flota',

@@ -32,8 +32,8 @@ export const common: Translation['common'] = {
     withCount_other: '{{label}}, {{count, number}} points à traiter',
   },
   units: {L: 'L', gal: 'gal', m: 'm', ft: 'pi'},
-  quantity: '{{value}} {{unit}}',
-  hours: '{{value}} h',
+  quantity: '{{value}}\u00a0{{unit}}',
+  hours: '{{value}}\u00a0h',
   currency: {label: 'Devise', search: 'Rechercher une devise'},
   boatSwitcher: {
     allBoats: 'Toute la flotte',

@@ -32,8 +32,8 @@ export const common: Translation['common'] = {
     withCount_other: '{{label}}, {{count, number}} richiedono attenzione',
   },
   units: {L: 'L', gal: 'gal', m: 'm', ft: 'ft'},
-  quantity: '{{value}} {{unit}}',
-  hours: '{{value}} h',
+  quantity: '{{value}}\u00a0{{unit}}',
+  hours: '{{value}}\u00a0h',
   currency: {label: 'Valuta', search: 'Cerca valute'},
   boatSwitcher: {
     allBoats: 'Tutta la flotta',

@@ -32,7 +32,7 @@ export const common: Translation['common'] = {
     withCount_other: '{{label}}, {{count, number}} vragen aandacht',
   },
   units: {L: 'L', gal: 'gal', m: 'm', ft: 'ft'},
-  quantity: '{{value}} {{unit}}',
+  quantity: '{{value}}\u00a0{{unit}}',
   hours: '{{value}}\u00a0u',
   currency: {label: 'Valuta', search: 'Valuta zoeken'},
   boatSwitcher: {
