@@ -5,6 +5,7 @@ import {
   setOnline,
   testDisplayVariants,
 } from '../support';
+import {removeStoredRecords} from '../support/device-data';
 
 async function openBackupScreen(page: Page) {
   await page.getByRole('button', {name: /^(Backup|Sicherung).*: /}).click();
@@ -16,25 +17,6 @@ async function openBackupScreen(page: Page) {
 async function captureState(page: Page, heading: string, name: string) {
   await expect(page.getByRole('heading', {name: heading})).toBeVisible();
   await captureScreen(page, name);
-}
-
-/** Opens an account whose records are on the server alone. Each page of the restore takes 50 s. */
-async function startRestore(page: Page) {
-  await openPreview(page, {account: 'fleet'});
-  await expect(page.getByLabel('Backup status: Backed up')).toBeVisible();
-  await page.evaluate(async () => {
-    const {storage} = window.hullkeepPreview;
-    for (const name of Object.keys(storage.getSnapshot())) {
-      if (name !== 'device') {
-        await storage.openStorage(name).clear();
-      }
-    }
-  });
-  await page.addInitScript(() => {
-    window.hullkeepBeforeLaunch = ({server}) => server.setResponseDelay(50_000);
-  });
-  await page.goto('/?locale=en-GB');
-  await expect(page.getByLabel('Loading')).toBeVisible();
 }
 
 test('backed up', async ({page}) => {
@@ -114,7 +96,12 @@ test('refused records', async ({page}) => {
 });
 
 test('restore progress', async ({page}) => {
-  await startRestore(page);
+  await openPreview(page, {account: 'fleet'});
+  await removeStoredRecords(page);
+  await page.evaluate(() =>
+    window.hullkeepPreview.server.setResponseDelay(50_000),
+  );
+  await setOnline(page, true);
   await expect(async () => {
     await page.evaluate(() => window.hullkeepPreview.clock.advanceBy(50_000));
     await expect(page.getByText(/^[3-9]\d%/)).toBeVisible({timeout: 1000});
@@ -126,8 +113,8 @@ test('restore progress', async ({page}) => {
 });
 
 test('restore failure', async ({page}) => {
-  await startRestore(page);
-  await setOnline(page, false);
+  await openPreview(page, {account: 'demo'});
+  await removeStoredRecords(page);
   await captureState(page, 'Couldn’t fetch your records', 'restore-failure');
   await page.getByRole('button', {name: 'Use what’s on this phone'}).click();
   await captureState(page, 'Your records aren’t here yet', 'restore-postponed');
