@@ -214,6 +214,20 @@ describe('after a 401', () => {
     expect(screen.getByRole('radio', {name: 'Sea Lark'})).toBeVisible();
   });
 
+  it("says when another account's sign-in cannot be stored", async () => {
+    const services = await renderApp();
+    await refuseTokenRenewal(services);
+    await fillTextField('E-mail address', 'mate@example.com');
+    await pressButton('Send code');
+    services.storage.setWriteFailure(true);
+    services.storage.setWriteDelay(50);
+
+    await fillCell(0, services.server.getLoginCode('mate@example.com'));
+    await performAction(() => services.clock.advanceBy(50));
+
+    expect(screen.getByText(/^Couldn’t save the sign-in/)).toBeOnTheScreen();
+  });
+
   it("keeps an open form's input through a new sign-in", async () => {
     const services = await renderApp();
     await pressButton('Add your first boat');

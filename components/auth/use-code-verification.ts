@@ -4,6 +4,7 @@ import {getDefaultAccountSettings} from '../../models/locale';
 import type {ApiSchemas} from '../../models/records';
 import {verifyLoginCode} from '../../services/auth-api';
 import {useServices, useSessionManager} from '../common/app-hooks';
+import {showToast} from '../common/Toast';
 import {useConfirmation} from '../common/use-confirmation';
 
 /** Returns the function that exchanges a code for a session and opens the account. */
@@ -36,6 +37,18 @@ export function useCodeVerification(
     const shouldErase =
       sessionManager.hasRecordsOfEarlierUser(session.user) &&
       (await confirmErase());
-    await sessionManager.signIn(session, shouldErase ? 'erase' : 'keep');
+    const previousState = sessionManager.getState();
+    try {
+      await sessionManager.signIn(session, shouldErase ? 'erase' : 'keep');
+    } catch (error) {
+      // Reopening the previous account unmounts this step and its inline error.
+      const wasAccountReopened =
+        previousState.status === 'open' &&
+        sessionManager.getState() !== previousState;
+      if (wasAccountReopened) {
+        showToast('error', t('auth.errors.storage'));
+      }
+      throw error;
+    }
   };
 }
