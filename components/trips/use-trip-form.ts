@@ -3,10 +3,7 @@ import {useEffect, useState} from 'react';
 import {useForm, useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {toIsoDateTime} from '../../models/dates';
-import {
-  buildSourceSaveChanges,
-  getInitialAddsExpense,
-} from '../../models/expenses/linked-expense';
+import {getInitialAddsExpense} from '../../models/expenses/linked-expense';
 import type {Engine, Trip} from '../../models/records';
 import type {BoatPlaces} from '../../models/trips/places';
 import {
@@ -21,6 +18,7 @@ import {
 import {truncateToMinute} from '../../models/trips/trip-times';
 import {selectBoatEngines} from '../../store/engines/engine-selectors';
 import {selectExpenseLink} from '../../store/expenses/link-selectors';
+import {selectSourceSaveChanges} from '../../store/expenses/source-changes';
 import {selectDefaultBoatId} from '../../store/records/boat-selection';
 import {commitChanges} from '../../store/records/commit-changes';
 import {
@@ -63,7 +61,7 @@ function getBoatDetails(state: RootState, boatId: string): BoatDetails {
 /** The state of Trip edit for the trip `tripId`, or for a new trip. */
 export function useTripForm(tripId: string | undefined): TripForm {
   const {t} = useTranslation();
-  const {clock, generateId} = useServices();
+  const {clock} = useServices();
   const formatters = useFormatters();
   const dispatch = useAppDispatch();
   const store = useAppStore();
@@ -128,13 +126,10 @@ export function useTripForm(tripId: string | undefined): TripForm {
 
   async function saveTrip(output: TripFormOutput): Promise<void> {
     const record = applyEdits(getTripFields(output, trip, boatDetails.engines));
-    const changes = buildSourceSaveChanges(
+    const changes = selectSourceSaveChanges(
+      store.getState(),
       {type: 'trip', record},
-      {
-        link: selectExpenseLink(store.getState(), record.expenseId),
-        addsExpense: output.addsExpense,
-        generateId,
-      },
+      output.addsExpense,
     );
     await dispatch(commitChanges(changes));
     if (isNew) {

@@ -1,5 +1,4 @@
 import {toIsoDateTime} from '../../models/dates';
-import {buildSourceSaveChanges} from '../../models/expenses/linked-expense';
 import {buildAttachmentChanges} from '../../models/files/attachments';
 import {
   buildCompletionChanges,
@@ -9,7 +8,7 @@ import {isReminderOpen} from '../../models/maintenance/reminder-state';
 import type {ServiceLinks} from '../../models/maintenance/service-form';
 import type {Change} from '../../models/record-changes';
 import type {ServiceRecord} from '../../models/records';
-import {selectExpenseLink} from '../expenses/link-selectors';
+import {selectSourceSaveChanges} from '../expenses/source-changes';
 import {selectOwnerAttachments} from '../files/file-selectors';
 import {commitChanges} from '../records/commit-changes';
 import {selectRecord} from '../records/record-selectors';
@@ -67,15 +66,12 @@ function commitService(
   {addsExpense, receipts}: ServiceLinks,
   reminderChanges: readonly Change[],
 ): AppThunk<Promise<void>> {
-  return (dispatch, getState, {services: {generateId}}) => {
+  return (dispatch, getState) => {
     const state = getState();
-    const serviceChanges = buildSourceSaveChanges(
+    const serviceChanges = selectSourceSaveChanges(
+      state,
       {type: 'service', record: service},
-      {
-        link: selectExpenseLink(state, service.expenseId),
-        addsExpense,
-        generateId,
-      },
+      addsExpense,
     );
     const receiptChanges = buildAttachmentChanges(
       {ownerType: 'service', ownerId: service.id, boatId: service.boatId},
