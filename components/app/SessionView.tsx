@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {RootNavigator} from '..';
 import type {OpenSession} from '../../store/session/session-manager';
+import {createThemedStyles} from '../../styles/theme';
 import {SignInFlow} from '../auth';
 import {useSessionState} from '../common/app-hooks';
 import {BrandScreen} from '../common/screen/BrandScreen';
@@ -26,10 +28,17 @@ export function SessionView(): ReactElement {
 
 /** After a 401, Sign-in covers the screens without unmounting them, so an open form keeps its input. */
 function AccountView({session}: {session: OpenSession}): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   usePushMessages();
   return (
     <Provider store={session.accountStore.store}>
-      <View aria-hidden={session.isSignInRequired} style={styles.screens}>
+      <View
+        aria-hidden={session.isSignInRequired}
+        style={[
+          styles.screens,
+          {paddingLeft: insets.left, paddingRight: insets.right},
+        ]}>
         <RestoreGate>
           <RootNavigator />
         </RestoreGate>
@@ -43,6 +52,6 @@ function AccountView({session}: {session: OpenSession}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  screens: {flex: 1},
-});
+const useStyles = createThemedStyles(colors => ({
+  screens: {flex: 1, backgroundColor: colors.brand},
+}));

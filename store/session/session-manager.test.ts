@@ -110,6 +110,21 @@ describe.each(['{"accounts":[{"em', 'null'])(
   },
 );
 
+it('opens the stored records instead of the backup once they are readable again', async () => {
+  const services = await createSignedInServices({
+    records: {boat: [buildBoat()]},
+  });
+  const storage = services.openStorage(TEST_NAMESPACE);
+  const {root} = await storage.getMany(['root']);
+  await storage.setMany({root: ''});
+  const sessionManager = await launchSession(services);
+  await storage.setMany({root});
+
+  await sessionManager.restoreFromBackup();
+
+  expect(listBoatNames(sessionManager)).toEqual(['Sea Lark']);
+});
+
 describe('a 401', () => {
   async function openAccountAfter401() {
     const testAccount = await openAccountWithBoat();

@@ -131,6 +131,8 @@ export class SessionManager {
   /** Opens empty storage for the backup to fill, and leaves the unreadable storage as it is. */
   restoreFromBackup(): Promise<void> {
     return this.runTransition(async () => {
+      // A failure that has passed must not cost the changes that were never backed up.
+      await this.openActiveAccount();
       const account = this.storage.getActiveAccount();
       if (account && this.state.status === 'unreadable') {
         await this.switchAccount(() =>
