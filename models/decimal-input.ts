@@ -28,6 +28,13 @@ export function parseDecimalInput(text: string, locale: string): number | null {
   return LEADING_MINUS.test(trimmedText) ? 0 - magnitude : magnitude;
 }
 
+/** Counts the decimals as typed, so that a mistaken "1,250" does not pass for 1.25. */
+export function countTypedDecimals(text: string, locale: string): number {
+  const unsignedText = text.trim().replace(LEADING_MINUS, '');
+  return unsignedText.slice(findDecimalMarkIndex(unsignedText, locale) + 1)
+    .length;
+}
+
 /** Returns the length of `text` when it has no decimal mark. */
 function findDecimalMarkIndex(text: string, locale: string): number {
   const lastIndex = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));

@@ -1,8 +1,7 @@
 import type {TFunction} from 'i18next';
 import * as z from 'zod';
-import {parseDecimalInput} from './decimal-input';
+import {countTypedDecimals, parseDecimalInput} from './decimal-input';
 import {convertToCents, MAX_AMOUNT} from './money';
-import {roundToDigits} from './numbers';
 import {MAX_TITLE_LENGTH} from './records';
 
 /** What a form's schema needs to parse typed text and to word its errors. */
@@ -46,7 +45,12 @@ export function createNumberSchema(
       return null;
     }
     const value = parseDecimalInput(text, formatTag);
-    const message = findNumberError(value, limits, t);
+    const message = findNumberError(
+      value,
+      countTypedDecimals(text, formatTag),
+      limits,
+      t,
+    );
     if (message) {
       context.addIssue({code: 'custom', message});
     }
@@ -88,6 +92,7 @@ export function createBoatIdSchema({
 
 function findNumberError(
   value: number | null,
+  decimalCount: number,
   {minimum, maximum, maxFractionDigits}: NumberLimits,
   t: TFunction,
 ): string | null {
@@ -100,7 +105,7 @@ function findNumberError(
   if (value > maximum) {
     return t('validation.aboveMaximum', {maximum});
   }
-  if (roundToDigits(value, maxFractionDigits) === value) {
+  if (decimalCount <= maxFractionDigits) {
     return null;
   }
   return maxFractionDigits === 0
