@@ -16,20 +16,23 @@ export function groupByKey<Item, Key>(
   return groups;
 }
 
-/** Merges `newItems` into `items`. Both are sorted by `compare`, which is called about log2(items.length) times for each new item. */
-export function mergeSorted<Item>(
-  items: readonly Item[],
+// Above this count, one sort is faster than shifting the array for each item.
+const MAX_SPLICE_COUNT = 500;
+
+/** Returns `sortedItems` with `newItems` added in order. */
+export function insertSorted<Item>(
+  sortedItems: readonly Item[],
   newItems: readonly Item[],
   compare: (first: Item, second: Item) => number,
 ): Item[] {
-  const parts: Item[][] = [];
-  let startIndex = 0;
-  for (const newItem of newItems) {
-    const endIndex = findInsertionIndex(items, newItem, compare);
-    parts.push(items.slice(startIndex, endIndex), [newItem]);
-    startIndex = endIndex;
+  if (newItems.length > MAX_SPLICE_COUNT) {
+    return sortedItems.concat(newItems).sort(compare);
   }
-  return parts.flat().concat(items.slice(startIndex));
+  const items = sortedItems.slice();
+  for (const newItem of newItems) {
+    items.splice(findInsertionIndex(items, newItem, compare), 0, newItem);
+  }
+  return items;
 }
 
 function findInsertionIndex<Item>(

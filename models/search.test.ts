@@ -14,6 +14,17 @@ it.each([
   expect(filterPorts([SONDERBORG, SETE], query)).toEqual(expected);
 });
 
+it('matches the text of a label', () => {
+  const label = {
+    getKey: port => port.country,
+    textByKey: new Map([['Denmark', 'baltic']]),
+  };
+
+  expect(filterPorts([SONDERBORG, SETE], 'Baltic', [label])).toEqual([
+    SONDERBORG,
+  ]);
+});
+
 it('requires every word', () => {
   expect(filterPorts([SONDERBORG, SETE], 'sete denmark')).toEqual([]);
 });

@@ -1,3 +1,4 @@
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 // Unicode normalization does not decompose these letters.
 const BASE_LETTERS: Record<string, string> = {
@@ -11,19 +12,53 @@ const BASE_LETTERS: Record<string, string> = {
 
 /** Removes case and accents, so that "sonderborg" matches "Sønderborg". */
 export function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
+  const lowerCaseText = text.toLowerCase();
+  if (!NON_ASCII_CHARACTER.test(lowerCaseText)) {
+    return lowerCaseText;
+  }
+  return lowerCaseText
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .replace(/[æøœßł’]/g, letter => BASE_LETTERS[letter] ?? letter);
 }
 
+/** A longer word usually leaves fewer items for the next to scan. */
+function listWordsLongestFirst(query: string): string[] {
+  const words: string[] = normalizeSearchText(query).match(/\S+/g) ?? [];
+  return words.sort((first, second) => second.length - first.length);
+}
+
+/** Text that an item only refers to, such as its boat's name or its translated category. */
+export interface SearchLabel<Item> {
+  getKey: (item: Item) => string | null;
+  /** Texts normalized with `normalizeSearchText`. */
+  textByKey: ReadonlyMap<string, string>;
+}
+
 export type SearchFilter<Item> = (
   items: readonly Item[],
   query: string,
-  /** Returns normalized text that is not part of the item, such as its translated category. */
-  getLabelText?: (item: Item) => string,
+  labels?: readonly SearchLabel<Item>[],
 ) => readonly Item[];
+
+type Matcher<Item> = (item: Item) => boolean;
+
+/** Extends `isMatch` to the items whose label contains `word`. */
+function addLabelMatches<Item>(
+  isMatch: Matcher<Item>,
+  {getKey, textByKey}: SearchLabel<Item>,
+  word: string,
+): Matcher<Item> {
+  const matchingKeys = new Set<string | null>();
+  textByKey.forEach((text, key) => {
+    if (text.includes(word)) {
+      matchingKeys.add(key);
+    }
+  });
+  return matchingKeys.size === 0
+    ? isMatch
+    : item => matchingKeys.has(getKey(item)) || isMatch(item);
+}
 
 /**
  * Creates a filter that keeps the items containing every word of a query.
@@ -43,14 +78,14 @@ export function createSearchFilter<Item extends object>(
     return text;
   }
 
-  return (items, query, getLabelText) => {
+  return (items, query, labels = []) => {
     let matches = items;
-    for (const word of normalizeSearchText(query).match(/\S+/g) ?? []) {
-      matches = matches.filter(
-        item =>
-          getSearchText(item).includes(word) ||
-          getLabelText?.(item).includes(word),
-      );
+    for (const word of listWordsLongestFirst(query)) {
+      let isMatch: Matcher<Item> = item => getSearchText(item).includes(word);
+      for (const label of labels) {
+        isMatch = addLabelMatches(isMatch, label, word);
+      }
+      matches = matches.filter(isMatch);
     }
     return matches;
   };

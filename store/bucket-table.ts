@@ -63,12 +63,17 @@ export function updateValues<Value, Update extends {id: string}>(
       );
 }
 
+// Shared by all queries, because listing an object's values costs more than most of them.
+const listBucketValues = weakMapMemoize((bucket: Bucket<unknown>) =>
+  Object.values(bucket),
+);
+
 /** Creates a memoized query that runs `queryBucket` again only for buckets that changed. */
 export function createTableQuery<Value, Result>(
   queryBucket: (values: Value[]) => Result[],
 ): (table: BucketTable<Value>) => readonly Result[] {
   const getBucketResults = weakMapMemoize((bucket: Bucket<Value>) =>
-    queryBucket(Object.values(bucket)),
+    queryBucket(listBucketValues(bucket) as Value[]),
   );
   // concat copies whole arrays, while flatMap appends one element at a time.
   return weakMapMemoize((table: BucketTable<Value>) =>

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {filterBoatSummaries, isBoatArchived} from '../../models/boats/fleet';
 import {selectBoatSummaries} from '../../store/boats/fleet-selectors';
@@ -21,10 +21,9 @@ export function BoatListScreen({
   const {t} = useTranslation();
   const summaries = useAppSelector(selectBoatSummaries);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const matchingSummaries = useMemo(
-    () => filterBoatSummaries(summaries, deferredQuery),
-    [summaries, deferredQuery],
+    () => filterBoatSummaries(summaries, query),
+    [summaries, query],
   );
   const hasBoats = summaries.length > 0;
 

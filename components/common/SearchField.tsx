@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type {ReactElement} from 'react';
+import {startTransition, useOptimistic, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {
@@ -19,6 +19,7 @@ interface SearchFieldProps {
   onChange: (query: string) => void;
 }
 
+/** Shows each letter at once, and reports it in a transition, so that filtering never holds up typing. */
 export function SearchField({
   label,
   query,
@@ -27,6 +28,15 @@ export function SearchField({
   const {t} = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const [text, setText] = useOptimistic(query);
+
+  function changeText(nextText: string): void {
+    startTransition(() => {
+      setText(nextText);
+      onChange(nextText);
+    });
+  }
+
   return (
     <View style={styles.field}>
       <Icon icon={Search} color="textMuted" size={18} />
@@ -35,20 +45,20 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textMuted}
-        value={query}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}
       />
-      {query !== '' && (
+      {text !== '' && (
         <IconButton
           icon={X}
           label={t('common.search.clear')}
           color="textMuted"
           size={18}
-          onPress={() => onChange('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

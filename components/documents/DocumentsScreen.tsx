@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {searchDocuments} from '../../models/documents/document-search';
 import {selectListedDocuments} from '../../store/documents/document-selectors';
@@ -27,13 +27,12 @@ export function DocumentsScreen(): ReactElement {
   const boatSearchTexts = useAppSelector(selectBoatSearchTexts);
   const documents = useAppSelector(selectListedDocuments);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const matchingDocuments = useMemo(
     () =>
-      searchDocuments(documents, deferredQuery, boatSearchTexts, type =>
+      searchDocuments(documents, query, boatSearchTexts, type =>
         t(`documents.types.${type}`),
       ),
-    [boatSearchTexts, deferredQuery, documents, t],
+    [boatSearchTexts, query, documents, t],
   );
 
   function addDocument(): void {

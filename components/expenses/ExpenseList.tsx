@@ -1,11 +1,5 @@
 import FunnelX from 'lucide-react-native/icons/funnel-x';
-import {
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getIsoMonth} from '../../models/dates';
 import type {ExpenseFilter} from '../../models/expenses/expense-filter';
@@ -43,11 +37,10 @@ export function ExpenseList({
   const formatters = useFormatters();
   const [filter, setFilter] = useState(initialFilter);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const search = useMemo(
     () => ({
       filter: {...filter, boatId},
-      query: deferredQuery,
+      query,
       categoryTexts: new Map(
         getCategoryOptions(t).map(({value, label}) => [
           value,
@@ -55,15 +48,15 @@ export function ExpenseList({
         ]),
       ),
     }),
-    [boatId, deferredQuery, filter, t],
+    [boatId, query, filter, t],
   );
   const expenses = useAppSelector(state =>
     selectMatchingExpenses(state, search),
   );
 
   function renderEmptyState(): ReactElement {
-    if (deferredQuery.trim() !== '') {
-      return <NoSearchResults query={deferredQuery} />;
+    if (query.trim() !== '') {
+      return <NoSearchResults query={query} />;
     }
     return (
       <EmptyState

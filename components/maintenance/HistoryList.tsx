@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Wrench from 'lucide-react-native/icons/wrench';
-import {useDeferredValue, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getIsoYear} from '../../models/dates';
 import type {ServiceRecord} from '../../models/records';
@@ -18,11 +18,10 @@ export function HistoryList(): ReactElement {
   const {t} = useTranslation();
   const {formatMoney, formatNumber} = useFormatters();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const {services, countByYear, costTotals} = useAppSelector(state =>
-    selectServiceHistory(state, deferredQuery, t),
+    selectServiceHistory(state, query, t),
   );
-  const isSearchable = services.length > 0 || deferredQuery !== '';
+  const isSearchable = services.length > 0 || query !== '';
   const totals = [
     {
       figure: formatNumber(services.length),
@@ -57,11 +56,7 @@ export function HistoryList(): ReactElement {
       }
       footer={<ListTotals totals={totals} />}
       emptyState={
-        isSearchable ? (
-          <NoSearchResults query={deferredQuery} />
-        ) : (
-          <NoServices />
-        )
+        isSearchable ? <NoSearchResults query={query} /> : <NoServices />
       }
     />
   );

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import {useDeferredValue, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ReminderCounts} from '../../models/maintenance/reminder-state';
 import {selectUpcomingList} from '../../store/maintenance/list-selectors';
@@ -18,11 +18,10 @@ import {useStarterSchedule} from './use-starter-schedule';
 export function UpcomingList(): ReactElement {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const {statuses, counts, isGrouped} = useAppSelector(state =>
-    selectUpcomingList(state, deferredQuery),
+    selectUpcomingList(state, query),
   );
-  const isSearchable = statuses.length > 0 || deferredQuery !== '';
+  const isSearchable = statuses.length > 0 || query !== '';
 
   return (
     <RecordList
@@ -46,11 +45,7 @@ export function UpcomingList(): ReactElement {
       }
       footer={<ReminderTotals counts={counts} />}
       emptyState={
-        isSearchable ? (
-          <NoSearchResults query={deferredQuery} />
-        ) : (
-          <NoReminders />
-        )
+        isSearchable ? <NoSearchResults query={query} /> : <NoReminders />
       }
     />
   );

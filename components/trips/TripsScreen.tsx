@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
-import {useDeferredValue, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getIsoMonth} from '../../models/dates';
 import {capitalizeText} from '../../models/formatters';
@@ -33,16 +33,11 @@ export function TripsScreen({
   const {t} = useTranslation();
   const formatters = useFormatters();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const {fuelUnit} = useAppSelector(selectAccountSettings);
   const hasBoat = useAppSelector(state => selectActiveBoats(state).length > 0);
   const hasTrips = useAppSelector(state => selectTrips(state).length > 0);
-  const trips = useAppSelector(state =>
-    selectMatchingTrips(state, deferredQuery),
-  );
-  const totals = useAppSelector(state =>
-    selectTripTotals(state, deferredQuery),
-  );
+  const trips = useAppSelector(state => selectMatchingTrips(state, query));
+  const totals = useAppSelector(state => selectTripTotals(state, query));
 
   function addTrip(): void {
     navigation.navigate('TripEdit', {});
@@ -50,7 +45,7 @@ export function TripsScreen({
 
   function renderEmptyState(): ReactElement {
     if (hasTrips) {
-      return <NoSearchResults query={deferredQuery} />;
+      return <NoSearchResults query={query} />;
     }
     if (!hasBoat) {
       return <NoBoatState message={t('trips.noBoatMessage')} />;

@@ -16,10 +16,8 @@ export function searchDocuments(
   const typeLabels = new Map(
     DOCUMENT_TYPES.map(type => [type, normalizeSearchText(getTypeLabel(type))]),
   );
-  return filterByText(
-    documents,
-    query,
-    ({type, boatId}) =>
-      `${typeLabels.get(type) ?? ''}\n${boatSearchTexts.get(boatId) ?? ''}`,
-  );
+  return filterByText(documents, query, [
+    {getKey: document => document.type, textByKey: typeLabels},
+    {getKey: document => document.boatId, textByKey: boatSearchTexts},
+  ]);
 }

@@ -19,10 +19,10 @@ const MAX_RUN_HOURS_WITHOUT_END = 24;
  * when the readings do not determine its hours.
  */
 export function getRunHoursByTripId(
-  newestFirstTrips: readonly Trip[],
+  boatTrips: readonly Trip[],
   otherReadings: readonly DatedReading[],
 ): ReadonlyMap<string, number> {
-  const trips = [...newestFirstTrips].reverse();
+  const trips = [...boatTrips].sort(compareTrips);
   const engineIds = new Set(
     trips.flatMap(trip => trip.engineHours).map(entry => entry.engineId),
   );
@@ -37,6 +37,13 @@ export function getRunHoursByTripId(
     }
   }
   return runHoursByTripId;
+}
+
+function compareTrips(first: Trip, second: Trip): number {
+  return (
+    compareStrings(first.startAt, second.startAt) ||
+    compareStrings(second.id, first.id)
+  );
 }
 
 function compareReadings(first: DatedReading, second: DatedReading): number {

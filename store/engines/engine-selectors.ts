@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {
   compareNames,
   compareStrings,
@@ -14,10 +14,16 @@ import {
   type CurrentHours,
   type DatedReading,
 } from '../../models/engines/engine-hours';
-import type {RecordEntry} from '../../models/record-entry';
-import type {Engine, RecordByType} from '../../models/records';
-import {createTableQuery} from '../bucket-table';
-import {selectRecords} from '../records/record-selectors';
+import type {
+  Engine,
+  EngineHoursReading,
+  ServiceRecord,
+  Trip,
+} from '../../models/records';
+import {
+  createGroupedRecordsSelector,
+  selectRecords,
+} from '../records/record-selectors';
 import type {RootState} from '../store-types';
 
 const NO_ITEMS: readonly never[] = [];
@@ -43,34 +49,57 @@ export function selectBoatEngines(
   return selectEnginesByBoatId(state).get(boatId) ?? NO_ITEMS;
 }
 
-function createReadingsSelector<Type extends DatedReading['sourceType']>(
-  type: Type,
-  getReadings: (record: RecordByType[Type]) => DatedReading | DatedReading[],
-): (state: RootState) => readonly DatedReading[] {
-  const queryReadings = createTableQuery(
-    (entries: RecordEntry<RecordByType[Type]>[]) =>
-      entries.flatMap(entry =>
-        entry.isDeleted ? [] : getReadings(entry.data),
-      ),
-  );
-  return state => queryReadings(state.records[type]);
-}
+export const selectTripsByBoatId = createGroupedRecordsSelector(
+  'trip',
+  trip => trip.boatId,
+);
+
+// Memoized for each boat, so that a new reading leaves the other boats' arrays as they are.
+const groupBoatReadings = weakMapMemoize(
+  (
+    engines: readonly Engine[],
+    manualReadings: readonly EngineHoursReading[] = [],
+    services: readonly ServiceRecord[] = [],
+    trips: readonly Trip[] = [],
+  ) =>
+    groupByKey(
+      engines
+        .map(getInitialReading)
+        .concat(
+          manualReadings.map(getManualReading),
+          services.flatMap(listServiceReadings),
+          trips.flatMap(listTripReadings),
+        ),
+      reading => reading.engineId,
+    ),
+);
 
 /** Each engine's readings from every source, in no particular order. */
 export const selectReadingsByEngineId = createSelector(
   [
-    createReadingsSelector('engine', getInitialReading),
-    createReadingsSelector('engineHoursReading', getManualReading),
-    createReadingsSelector('service', listServiceReadings),
-    createReadingsSelector('trip', listTripReadings),
+    createGroupedRecordsSelector('engine', engine => engine.boatId),
+    createGroupedRecordsSelector(
+      'engineHoursReading',
+      reading => reading.boatId,
+    ),
+    createGroupedRecordsSelector('service', service => service.boatId),
+    selectTripsByBoatId,
   ],
   (
-    initialReadings,
-    ...laterReadings
+    engineGroups,
+    readingGroups,
+    serviceGroups,
+    tripGroups,
   ): ReadonlyMap<string, readonly DatedReading[]> =>
-    groupByKey(
-      initialReadings.concat(...laterReadings),
-      reading => reading.engineId,
+    new Map(
+      [...engineGroups].flatMap(([boatId, engines]) => [
+        ...groupBoatReadings(
+          engines,
+          readingGroups.get(boatId),
+          serviceGroups.get(boatId),
+          tripGroups.get(boatId),
+        ),
+      ]),
     ),
 );
 
@@ -86,6 +115,8 @@ export const selectReadingsNewestFirst = createSelector(
   sortReadingsNewestFirst,
 );
 
+const getMemoizedHours = weakMapMemoize(getCurrentHours);
+
 /** Has an entry for every engine that exists. */
 export const selectCurrentHoursByEngineId = createSelector(
   [
@@ -96,7 +127,7 @@ export const selectCurrentHoursByEngineId = createSelector(
     new Map(
       engines.map(engine => [
         engine.id,
-        getCurrentHours(engine, readingsByEngineId.get(engine.id) ?? NO_ITEMS),
+        getMemoizedHours(engine, readingsByEngineId.get(engine.id) ?? NO_ITEMS),
       ]),
     ),
 );

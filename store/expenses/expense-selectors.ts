@@ -78,12 +78,11 @@ export const selectMatchingExpenses = createSelector(
     selectSourceTexts,
   ],
   (expenses, {query, categoryTexts}, boatTexts, sourceTexts) =>
-    searchExpenses(
-      expenses,
-      query,
-      ({id, boatId, category}) =>
-        `${categoryTexts.get(category)} ${boatTexts.get(boatId) ?? ''} ${sourceTexts.get(id) ?? ''}`,
-    ),
+    searchExpenses(expenses, query, [
+      {getKey: expense => expense.category, textByKey: categoryTexts},
+      {getKey: expense => expense.boatId, textByKey: boatTexts},
+      {getKey: expense => expense.id, textByKey: sourceTexts},
+    ]),
 );
 
 /** An absent `boatId` stands for all boats. */

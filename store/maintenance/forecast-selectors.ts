@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {
   estimateEngineUsage,
   forecastDaysLeft,
@@ -8,13 +8,15 @@ import {selectToday} from '../device/device-slice';
 import {selectReadingsByEngineId} from '../engines/engine-selectors';
 import {selectActiveReminderStatuses} from './reminder-selectors';
 
+const estimateMemoizedUsage = weakMapMemoize(estimateEngineUsage);
+
 const selectUsageByEngineId = createSelector(
   [selectReadingsByEngineId, selectToday],
   (readingsByEngineId, today): ReadonlyMap<string | null, EngineUsage | null> =>
     new Map(
       Array.from(readingsByEngineId, ([engineId, readings]) => [
         engineId,
-        estimateEngineUsage(readings, today),
+        estimateMemoizedUsage(readings, today),
       ]),
     ),
 );

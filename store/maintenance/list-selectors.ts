@@ -31,7 +31,7 @@ const selectQuery = (_state: RootState, query: string): string => query;
 /** The searchable name of each boat and the position of each engine, by ID. */
 const selectOwnerTextById = createSelector(
   [selectBoatSearchTexts, (state: RootState) => selectRecords(state, 'engine')],
-  (textByBoatId, engines): ReadonlyMap<string | null, string> =>
+  (textByBoatId, engines): ReadonlyMap<string, string> =>
     new Map([
       ...textByBoatId,
       ...engines.map(
@@ -40,21 +40,15 @@ const selectOwnerTextById = createSelector(
     ]),
 );
 
-function getOwnerText(
-  {boatId, engineId}: Pick<ServiceRecord, 'boatId' | 'engineId'>,
-  textById: ReadonlyMap<string | null, string>,
-): string {
-  return `${textById.get(boatId) ?? ''} ${textById.get(engineId) ?? ''}`;
-}
-
 /** The selected boats' open reminders whose title, boat or engine matches `query`. */
 export const selectUpcomingList = createSelector(
   [selectVisibleReminderStatuses, selectOwnerTextById, selectQuery],
   (statuses, ownerTextById, query) =>
     buildUpcomingList(
-      filterStatuses(statuses, query, ({reminder}) =>
-        getOwnerText(reminder, ownerTextById),
-      ),
+      filterStatuses(statuses, query, [
+        {getKey: ({reminder}) => reminder.boatId, textByKey: ownerTextById},
+        {getKey: ({reminder}) => reminder.engineId, textByKey: ownerTextById},
+      ]),
     ),
 );
 
@@ -80,12 +74,11 @@ export const selectServiceHistory = createSelector(
         normalizeSearchText(t(`maintenance.kinds.${kind}`)),
       ]),
     );
-    const matches = filterServices(
-      filterByBoat(services, boatId),
-      query,
-      service =>
-        `${getOwnerText(service, ownerTextById)} ${textByKind.get(service.kind)}`,
-    );
+    const matches = filterServices(filterByBoat(services, boatId), query, [
+      {getKey: service => service.boatId, textByKey: ownerTextById},
+      {getKey: service => service.engineId, textByKey: ownerTextById},
+      {getKey: service => service.kind, textByKey: textByKind},
+    ]);
     return buildServiceHistory(matches, defaultCurrency);
   },
 );

@@ -1,8 +1,7 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {
   compareStrings,
   groupByKey,
-  mergeSorted,
+  insertSorted,
 } from '../../models/collections';
 import type {RecordByType, RecordType} from '../../models/records';
 import {EMPTY_TABLE} from '../bucket-table';
@@ -25,28 +24,74 @@ export function selectRecords<Type extends RecordType>(
   return listRecords(state.records[type]);
 }
 
-/** Creates a selector of the records of a type, grouped by a key such as `boatId`. */
+interface RecordDifference<Data> {
+  /** An edited record is removed in its old version and added in its new one. */
+  removedRecords: ReadonlySet<Data>;
+  addedRecords: Data[];
+}
+
+/** Creates a selector that updates its previous result with only the records that changed since. */
+function createIncrementalSelector<Type extends RecordType, Result>(
+  type: Type,
+  emptyResult: Result,
+  updateResult: (
+    result: Result,
+    difference: RecordDifference<RecordByType[Type]>,
+  ) => Result,
+): (state: RootState) => Result {
+  let previousTable: RecordTable<Type> = EMPTY_TABLE;
+  let result = emptyResult;
+  return state => {
+    const table: RecordTable<Type> = state.records[type];
+    if (table !== previousTable) {
+      const removedRecords = new Set(
+        listRecordsMissingFrom(previousTable, table),
+      );
+      const addedRecords = listRecordsMissingFrom(table, previousTable);
+      if (removedRecords.size > 0 || addedRecords.length > 0) {
+        result = updateResult(result, {removedRecords, addedRecords});
+      }
+      previousTable = table;
+    }
+    return result;
+  };
+}
+
+/** Creates a selector of the records of a type, grouped by a key such as `boatId`. An unchanged group keeps its array. */
 export function createGroupedRecordsSelector<Type extends RecordType, Key>(
   type: Type,
   getKey: (record: RecordByType[Type]) => Key,
 ): (state: RootState) => ReadonlyMap<Key, readonly RecordByType[Type][]> {
-  return createSelector(
-    [(state: RootState) => selectRecords(state, type)],
-    records => groupByKey(records, getKey),
+  return createIncrementalSelector(
+    type,
+    new Map<Key, RecordByType[Type][]>(),
+    (previousGroups, {removedRecords, addedRecords}) => {
+      const groups = new Map(previousGroups);
+      const addedGroups = groupByKey(addedRecords, getKey);
+      const changedKeys = new Set([
+        ...Array.from(removedRecords, getKey),
+        ...addedGroups.keys(),
+      ]);
+      for (const key of changedKeys) {
+        const group = (groups.get(key) ?? [])
+          .filter(record => !removedRecords.has(record))
+          .concat(addedGroups.get(key) ?? []);
+        if (group.length > 0) {
+          groups.set(key, group);
+        } else {
+          groups.delete(key);
+        }
+      }
+      return groups;
+    },
   );
 }
 
-/**
- * Creates a selector of the records of a type, newest first. After a change it
- * merges only the changed records into the previous result.
- */
+/** Creates a selector of the records of a type, newest first. */
 export function createNewestFirstSelector<Type extends RecordType>(
   type: Type,
   getDate: (record: RecordByType[Type]) => string,
 ): (state: RootState) => readonly RecordByType[Type][] {
-  let previousTable: RecordTable<Type> = EMPTY_TABLE;
-  let sortedRecords: RecordByType[Type][] = [];
-
   function compareRecords(
     first: RecordByType[Type],
     second: RecordByType[Type],
@@ -57,30 +102,18 @@ export function createNewestFirstSelector<Type extends RecordType>(
     );
   }
 
-  return state => {
-    const table: RecordTable<Type> = state.records[type];
-    if (table === previousTable) {
-      return sortedRecords;
-    }
-    const removedRecords = new Set(
-      listRecordsMissingFrom(previousTable, table),
-    );
-    const addedRecords = listRecordsMissingFrom(table, previousTable);
-    if (removedRecords.size > 0) {
-      sortedRecords = sortedRecords.filter(
-        record => !removedRecords.has(record),
-      );
-    }
-    if (addedRecords.length > 0) {
-      sortedRecords = mergeSorted(
-        sortedRecords,
-        addedRecords.sort(compareRecords),
+  return createIncrementalSelector<Type, RecordByType[Type][]>(
+    type,
+    [],
+    (sortedRecords, {removedRecords, addedRecords}) =>
+      insertSorted(
+        removedRecords.size > 0
+          ? sortedRecords.filter(record => !removedRecords.has(record))
+          : sortedRecords,
+        addedRecords,
         compareRecords,
-      );
-    }
-    previousTable = table;
-    return sortedRecords;
-  };
+      ),
+  );
 }
 
 /** Lists the records of `table` that `otherTable` lacks or has in another version. */

@@ -1,6 +1,5 @@
-import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
-import isEqual from 'fast-deep-equal';
-import {groupByKey} from '../../models/collections';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import type {DatedReading} from '../../models/engines/engine-hours';
 import type {Trip} from '../../models/records';
 import {createSearchFilter} from '../../models/search';
 import {getBoatPlaces} from '../../models/trips/places';
@@ -9,6 +8,7 @@ import {getTripTotals} from '../../models/trips/trip-totals';
 import {
   selectEnginesByBoatId,
   selectReadingsByEngineId,
+  selectTripsByBoatId,
 } from '../engines/engine-selectors';
 import {selectBoatSearchTexts} from '../records/boat-search';
 import {filterByBoat, selectSelectedBoatId} from '../records/boat-selection';
@@ -42,29 +42,32 @@ export const selectMatchingTrips = createSelector(
     (_state: RootState, query: string) => query,
   ],
   (trips, boatTexts, query) =>
-    searchTrips(trips, query, trip => boatTexts.get(trip.boatId) ?? ''),
+    searchTrips(trips, query, [
+      {getKey: trip => trip.boatId, textByKey: boatTexts},
+    ]),
 );
 
-// One cache for each boat, so that a change recomputes only that boat.
-const getRunHoursCalculator = weakMapMemoize((_boatId: string) =>
-  lruMemoize(getRunHoursByTripId, isEqual),
+const getBoatRunHours = weakMapMemoize(
+  (trips: readonly Trip[], ...readingsOfEngines: (readonly DatedReading[])[]) =>
+    getRunHoursByTripId(
+      trips,
+      readingsOfEngines.flat().filter(reading => reading.sourceType !== 'trip'),
+    ),
 );
 
-/** Selects the function that returns how long the engines ran on a trip of the selected boats. */
+/** Selects the function that returns how long the engines ran on a trip. */
 export const selectRunHoursLookup = createSelector(
-  [selectTrips, selectEnginesByBoatId, selectReadingsByEngineId],
-  (trips, enginesByBoatId, readingsByEngineId) => {
+  [selectTripsByBoatId, selectEnginesByBoatId, selectReadingsByEngineId],
+  (tripsByBoatId, enginesByBoatId, readingsByEngineId) => {
     const runHoursByBoatId = new Map<string, ReadonlyMap<string, number>>();
-    for (const [boatId, boatTrips] of groupByKey(trips, trip => trip.boatId)) {
+    for (const [boatId, trips] of tripsByBoatId) {
       const engines = enginesByBoatId.get(boatId) ?? [];
-      const otherReadings = engines.flatMap(engine =>
-        (readingsByEngineId.get(engine.id) ?? []).filter(
-          reading => reading.sourceType !== 'trip',
-        ),
+      const readingsOfEngines = engines.map(
+        engine => readingsByEngineId.get(engine.id) ?? [],
       );
       runHoursByBoatId.set(
         boatId,
-        getRunHoursCalculator(boatId)(boatTrips, otherReadings),
+        getBoatRunHours(trips, ...readingsOfEngines),
       );
     }
     return (trip: Trip) => runHoursByBoatId.get(trip.boatId)?.get(trip.id);

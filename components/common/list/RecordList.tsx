@@ -6,6 +6,9 @@ import {useRefreshControl} from '../../sync/use-refresh-control';
 import {GroupHeading} from '../Headings';
 import {CardSegment} from './CardSegment';
 
+// About three rows beyond the screen, so that each letter of a search renders few.
+const DRAW_DISTANCE = 200;
+
 interface RecordListProps<Item> {
   /** Items of one group must be adjacent. */
   items: readonly Item[];
@@ -63,6 +66,7 @@ export function RecordList<Item>({
       keyExtractor={getItemId}
       renderItem={renderItem}
       refreshControl={refreshControl}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Otherwise a new first row appears above the visible area.
