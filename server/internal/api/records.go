@@ -2,7 +2,7 @@ package api
 
 import (
 	"fmt"
-	"io"
+	"strconv"
 
 	"github.com/gofiber/fiber/v2"
 
@@ -12,6 +12,9 @@ import (
 
 // maxPushBodyBytes fits records.MaxChangeCount changes of records.MaxRecordBytes with their envelopes.
 const maxPushBodyBytes = 16 << 20
+
+// envelopeBytes fits the JSON of a page without its records, or of a record without its data.
+const envelopeBytes = 170
 
 func (h *handler) PullRecords(c *fiber.Ctx, params openapi.PullRecordsParams) error {
 	sinceRevision, limit := int64(0), records.MaxPageSize
@@ -28,27 +31,38 @@ func (h *handler) PullRecords(c *fiber.Ctx, params openapi.PullRecordsParams) er
 	if err != nil {
 		return err
 	}
-	c.Type("json")
-	return writeRecordPage(c, page)
+	return c.Type("json").Send(encodeRecordPage(page))
 }
 
-// writeRecordPage copies each record's data, which its push validated. The JSON encoder
+// encodeRecordPage copies each record's data, which its push validated. The JSON encoder
 // would parse it again, which takes more than half of a pull's CPU time.
-func writeRecordPage(writer io.Writer, page openapi.RecordPage) error {
-	fmt.Fprintf(writer, `{"syncEpoch":"%s","cursorRevision":%d,"latestRevision":%d,"hasMore":%t,"records":[`,
-		page.SyncEpoch, page.CursorRevision, page.LatestRevision, page.HasMore)
-	separator := ""
+func encodeRecordPage(page openapi.RecordPage) []byte {
+	capacity := envelopeBytes
 	for _, record := range page.Records {
-		data := []byte(record.Data)
-		if data == nil {
-			data = []byte("null")
-		}
-		fmt.Fprintf(writer, `%s{"type":"%s","id":"%s","boatId":"%s","revision":%d,"data":%s}`,
-			separator, record.Type, record.ID, record.BoatID, record.Revision, data)
-		separator = ","
+		capacity += envelopeBytes + len(record.Data)
 	}
-	_, err := io.WriteString(writer, "]}")
-	return err
+	body := fmt.Appendf(make([]byte, 0, capacity),
+		`{"syncEpoch":"%s","cursorRevision":%d,"latestRevision":%d,"hasMore":%t,"records":[`,
+		page.SyncEpoch, page.CursorRevision, page.LatestRevision, page.HasMore)
+	for index, record := range page.Records {
+		if index > 0 {
+			body = append(body, ',')
+		}
+		body = appendRecord(body, record)
+	}
+	return append(body, "]}"...)
+}
+
+func appendRecord(body []byte, record openapi.PulledRecord) []byte {
+	body = append(body, `{"type":"`+string(record.Type)+
+		`","id":"`+record.ID.String()+
+		`","boatId":"`+record.BoatID.String()+
+		`","revision":`+strconv.FormatInt(record.Revision, 10)+
+		`,"data":`...)
+	if record.Data == nil {
+		return append(body, "null}"...)
+	}
+	return append(append(body, record.Data...), '}')
 }
 
 func (h *handler) PushRecords(c *fiber.Ctx) error {

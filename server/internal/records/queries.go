@@ -32,7 +32,7 @@ func listRecords(db *gorm.DB, userID uuid.UUID, sinceRevision, maxRevision int64
 	records := make([]openapi.PulledRecord, 0, min(int64(limit), maxRevision-sinceRevision))
 	for dataBytes := 0; dataBytes < maxPageDataBytes && rows.Next(); {
 		var record openapi.PulledRecord
-		if err := rows.Scan(&record.ID, &record.Type, &record.BoatID, &record.Revision, (*[]byte)(&record.Data)); err != nil {
+		if err := rows.Scan(&record.ID, (*string)(&record.Type), &record.BoatID, &record.Revision, (*[]byte)(&record.Data)); err != nil {
 			return nil, err
 		}
 		records = append(records, record)
