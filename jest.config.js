@@ -39,6 +39,9 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 120_000,
+  // A worker's heap grows with each screen test file. The limit also keeps
+  // Jest from running every file in one process on a two-core machine.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
     // Only components and native adapters depend on the platform.
